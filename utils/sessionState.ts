@@ -1,0 +1,6 @@
+import type { SessionState } from '@/types/session';
+
+/** Returns whether the last request was Play, so that the main control offers Stop. */
+export function isSessionActive(state: SessionState): boolean {
+  return state === 'starting' || state === 'playing' || state === 'interrupted';
+}
