@@ -1,0 +1,3 @@
+export * from './colourTokens';
+export * from './dimensions';
+export * from './textStyles';
