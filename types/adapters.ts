@@ -19,7 +19,10 @@ export interface AudioSession extends Subscribable<AudioSessionEvents> {
   activate(options: { isMicrophoneRequired: boolean }): Promise<void>;
   /** Does nothing on an inactive session. */
   deactivate(): Promise<void>;
-  /** Compares the connected outputs with those last seen, and emits the route event before it resolves. */
+  /**
+   * Compares the connected outputs with those last seen, and emits the route event before it resolves. Does
+   * nothing on an inactive session.
+   */
   refreshRoute(): Promise<void>;
 }
 

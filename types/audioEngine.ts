@@ -23,7 +23,10 @@ export interface AudioEngineEvents {
 
 /** Of several overlapping `start` and `stop` calls, the last one decides the outcome. */
 export interface AudioEngine extends Subscribable<AudioEngineEvents> {
-  /** Fades in, also out of a fade-out. Rejects, with everything released, if the output cannot start. */
+  /**
+   * Fades in, also out of a fade-out. If the output cannot start, it rejects and leaves the engine as an
+   * interruption does: silent, and holding the audio session until a stop.
+   */
   start(settings: PresetSettings): Promise<void>;
   /** Fades out over 2 s, then releases everything. Resolves when that is done or superseded. */
   stop(): Promise<void>;

@@ -1,0 +1,177 @@
+// The session state machine. Every change of `session.state` is made in this file.
+//
+//   idle, stopped, fadingOut  -- Play ----------------------------> starting
+//   starting                  -- the engine confirms -------------> playing
+//   starting                  -- the engine fails ----------------> idle (interrupted, if it was resuming)
+//   starting, playing         -- Stop ----------------------------> fadingOut -> stopped
+//   starting, playing         -- the system takes the output -----> interrupted
+//   playing                   -- the output stalls ---------------> starting
+//   interrupted               -- it ends, Play, or foreground ----> starting
+//   interrupted               -- Stop, or told to stay silent ----> stopped
+//   any running state         -- stopAt, or headphones lost ------> stopped
+
+import type { AppStores } from '@/stores/appStores';
+import type { Adapters } from '@/types/adapters';
+import type { AudioEngine } from '@/types/audioEngine';
+import type { StopReason } from '@/types/session';
+import type { TimerSettings } from '@/types/settings';
+import { createRequestTracker } from '@/utils/requestTracker';
+import { isSessionActive } from '@/utils/sessionState';
+
+import { createSleepCountdown } from './sleepCountdown';
+
+/** An output that stalls this many times in a row, without one tick, is not coming back. */
+const MAX_CONSECUTIVE_STALL_COUNT = 3;
+
+export interface PlaybackController {
+  /** Starts or resumes. During the timer's final fade it restarts the timer, which restores the level. */
+  play: () => void;
+  stop: () => void;
+  /** Stores the timer. During playback it counts from now, even if it is the same timer. */
+  setTimer: (timer: TimerSettings) => void;
+  /** Adds 15 min to the present run only. */
+  extendTimer: () => void;
+  canExtendTimer: () => boolean;
+}
+
+export function createPlaybackController(
+  engine: AudioEngine,
+  stores: AppStores,
+  { clock, reportError }: Pick<Adapters, 'clock' | 'reportError'>,
+): PlaybackController {
+  const { session, settings, notices, system } = stores;
+  const countdown = createSleepCountdown(engine, stores, clock);
+  const { beginRequest } = createRequestTracker();
+  let consecutiveStallCount = 0;
+
+  const isActive = (): boolean => isSessionActive(session.getState().state);
+  const isInterrupted = (): boolean => session.getState().state === 'interrupted';
+
+  /** Ends the session at once. `reason` is `null` if the user asked for the stop. */
+  function endSession(reason: StopReason | null): void {
+    beginRequest();
+    engine.stopImmediately().catch(reportError);
+    const stoppedAt = Math.min(clock.getTime(), session.getState().stopAt ?? Infinity);
+    session.setState({
+      state: 'stopped',
+      startedAt: null,
+      stopAt: null,
+      timerStartedAt: null,
+      isTimerFading: false,
+      automaticStop: reason === null ? null : { reason, stoppedAt },
+    });
+  }
+
+  function failSession(reason: 'outputFailed' | null): void {
+    endSession(reason);
+    session.setState({ state: 'idle' });
+    notices.getState().showNotice('outputFailed');
+  }
+
+  /** Ends the session if `stopAt` has passed, and otherwise keeps the final fade on schedule. */
+  function enforceTimer(): void {
+    if (countdown.getRemainingMs() > 0) countdown.updateFade();
+    else endSession(isActive() ? 'timer' : null);
+  }
+
+  function startEngine(onFailure: () => void): void {
+    const isLatest = beginRequest();
+    session.setState({ state: 'starting' });
+    engine.start(settings.getState().settings).then(
+      () => {
+        if (!isLatest()) return;
+        notices.getState().dismissNotice('outputFailed');
+        session.setState({ state: 'playing' });
+        enforceTimer();
+      },
+      (error: unknown) => {
+        reportError(error);
+        if (isLatest()) onFailure();
+      },
+    );
+  }
+
+  function enterInterruption(): void {
+    beginRequest();
+    session.setState({ state: 'interrupted', isTimerFading: false });
+  }
+
+  /** A failure means that the system still holds the output, so the session keeps waiting for it. */
+  function resumeIfInterrupted(): void {
+    if (isInterrupted()) enforceTimer();
+    if (isInterrupted()) startEngine(enterInterruption);
+  }
+
+  function play(): void {
+    if (isInterrupted()) {
+      if (countdown.getRemainingMs() <= 0) countdown.restart();
+      startEngine(() => {
+        enterInterruption();
+        notices.getState().showNotice('outputFailed');
+      });
+    } else if (!isActive()) {
+      consecutiveStallCount = 0;
+      session.setState({ startedAt: clock.getTime(), automaticStop: null });
+      countdown.restart();
+      startEngine(() => failSession(null));
+    } else if (session.getState().isTimerFading) {
+      countdown.restart();
+    }
+  }
+
+  function stop(): void {
+    if (isInterrupted()) return endSession(null);
+    if (!isActive()) return;
+    const isLatest = beginRequest();
+    session.setState({ state: 'fadingOut' });
+    engine.stop().then(() => isLatest() && endSession(null), reportError);
+  }
+
+  function rebuildOutput(): void {
+    if (++consecutiveStallCount >= MAX_CONSECUTIVE_STALL_COUNT) return failSession('outputFailed');
+    session.setState({ isTimerFading: false });
+    if (countdown.getRemainingMs() <= 0) endSession('timer');
+    else startEngine(() => failSession('outputFailed'));
+  }
+
+  engine.on('tick', () => {
+    consecutiveStallCount = 0;
+    enforceTimer();
+  });
+  engine.on('stalled', rebuildOutput);
+  engine.on('interrupted', enterInterruption);
+  engine.on('resumed', (isPlaybackAllowed) => {
+    if (isPlaybackAllowed) resumeIfInterrupted();
+    else if (isInterrupted()) endSession('otherAudio');
+  });
+  engine.on('routeLost', () => {
+    if (isActive()) endSession('headphonesLost');
+  });
+  // The end of an interruption is not always reported.
+  system.subscribe((status, previousStatus) => {
+    if (status.isForeground && !previousStatus.isForeground) resumeIfInterrupted();
+  });
+  settings.subscribe(({ settings: next }, { settings: previous }) => {
+    const hasTimerChanged =
+      next.timerMinutes !== previous.timerMinutes || next.timerClockTime !== previous.timerClockTime;
+    if (hasTimerChanged && isActive()) countdown.restart();
+  });
+  // Nothing ticks during an interruption, so a timer stands in where the system lets it run.
+  let cancelExpiryTimer: (() => void) | undefined;
+  session.subscribe(({ state, stopAt }) => {
+    cancelExpiryTimer?.();
+    const isWaiting = state === 'interrupted' && stopAt !== null;
+    cancelExpiryTimer = isWaiting ? clock.setTimer(enforceTimer, countdown.getRemainingMs()) : undefined;
+  });
+
+  return {
+    play,
+    stop,
+    setTimer(timer) {
+      settings.getState().updateSettings(timer);
+      if (isActive()) countdown.restart();
+    },
+    extendTimer: countdown.extend,
+    canExtendTimer: countdown.canExtend,
+  };
+}
