@@ -1,0 +1,26 @@
+export function getDotProduct(first: Float64Array, second: Float64Array): number {
+  const length = first.length;
+  let sum = 0;
+  for (let index = 0; index < length; index++) {
+    sum += first[index] * second[index];
+  }
+  return sum;
+}
+
+/** Returns the element-wise product of `first` and `second`, times `scale`. */
+export function multiplyVectors(first: Float64Array, second: Float64Array, scale = 1): Float64Array {
+  const length = first.length;
+  const product = new Float64Array(length);
+  for (let index = 0; index < length; index++) {
+    product[index] = first[index] * second[index] * scale;
+  }
+  return product;
+}
+
+/** Adds `source` times `scale` to `target`, in place. */
+export function addScaledVector(target: Float64Array, source: Float64Array, scale: number): void {
+  const length = target.length;
+  for (let index = 0; index < length; index++) {
+    target[index] += source[index] * scale;
+  }
+}
