@@ -1,0 +1,31 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { RadialGradient, Stop } from 'react-native-svg';
+
+import { colourTokens } from '@/theme';
+
+import { getArcInnerRadius } from './arcGeometry';
+import { NOISE_PEAK_HEIGHT } from './barHeights';
+import { createArcLayout, UNITS_PER_PIXEL } from './barLayout';
+import { SoundShapeImage } from './SoundShapeImage';
+import { SoundShapeLayers } from './SoundShapeLayers';
+
+/** The compact Sound Shape, in a square of side `size`. */
+export const SoundShapeArc = memo(function SoundShapeArc({ size }: { size: number }): ReactElement {
+  const layout = useMemo(() => createArcLayout(size), [size]);
+  const radius = (size / 2) * UNITS_PER_PIXEL;
+  const baseOffset = getArcInnerRadius(size) / (size / 2);
+  const peakOffset = baseOffset + NOISE_PEAK_HEIGHT * (1 - baseOffset);
+
+  const renderNoiseGradient = (id: string): ReactElement => (
+    <RadialGradient id={id} gradientUnits="userSpaceOnUse" cx={radius} cy={radius} r={radius}>
+      <Stop offset={baseOffset} stopColor={colourTokens.noiseBarBase} />
+      <Stop offset={peakOffset} stopColor={colourTokens.noiseBarTip} />
+    </RadialGradient>
+  );
+
+  return (
+    <SoundShapeImage style={{ width: size, height: size }}>
+      <SoundShapeLayers layout={layout} renderNoiseGradient={renderNoiseGradient} />
+    </SoundShapeImage>
+  );
+});

@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import type { BarHeights } from './barPaths';
+
+/** Longer than the 250 ms between analysis frames, so that a late frame does not halt the motion. */
+const GLIDE_DURATION_MS = 400;
+
+/** 30 redraws a second at any display rate: react-native-svg rasterises the whole canvas on the CPU each time. */
+const GLIDE_STEP_COUNT = 12;
+
+/** Under half a pixel on the tallest chart. */
+const MIN_VISIBLE_CHANGE = 0.001;
+
+/**
+ * Returns heights that move to `targetHeights` on the UI thread, and are not written while at rest. With the
+ * system's reduced motion setting on, `withTiming` finishes at once.
+ */
+export function useGlidingHeights(targetHeights: BarHeights): DerivedValue<BarHeights> {
+  const glide = useSharedValue({ from: targetHeights, to: targetHeights });
+  const progress = useSharedValue(1);
+  const steppedProgress = useDerivedValue(
+    () => Math.floor(progress.get() * GLIDE_STEP_COUNT) / GLIDE_STEP_COUNT,
+  );
+  const heights = useDerivedValue<BarHeights>(() => {
+    const { from, to } = glide.get();
+    const fraction = steppedProgress.get();
+    return to.map((height, index) => from[index] + (height - from[index]) * fraction);
+  });
+
+  useEffect(() => {
+    scheduleOnUI(() => {
+      'worklet';
+      const { to } = glide.get();
+      if (targetHeights.every((height, index) => Math.abs(height - to[index]) < MIN_VISIBLE_CHANGE)) return;
+      glide.set({ from: heights.get(), to: targetHeights });
+      progress.set(0);
+      progress.set(withTiming(1, { duration: GLIDE_DURATION_MS, easing: Easing.linear }));
+    });
+  }, [glide, heights, progress, targetHeights]);
+
+  return heights;
+}
