@@ -36,7 +36,7 @@ const DEVICE_PACKAGES = [
 const importZones = Object.entries(ALLOWED_IMPORTS).map(([path, allowedPaths]) => ({
   target: path,
   from: '.',
-  except: [path, ...allowedPaths, 'types', 'utils', 'node_modules'],
+  except: [...new Set([path, ...allowedPaths, 'types', 'utils', 'node_modules'])],
   message: `${path} may import only: ${[...allowedPaths, 'types', 'utils'].join(', ')}.`,
 }));
 
