@@ -31,6 +31,7 @@ const createPhoneProject = (platform) => ({
 });
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/setTimeZone.ts',
   testTimeout: 120_000,
   projects: [
     {

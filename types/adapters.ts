@@ -4,6 +4,7 @@ import type { NoiseColour } from './settings';
 
 export interface AudioSessionEvents {
   interruptionBegan(): void;
+  /** iOS does not always report the end, so there it is also emitted on returning to the foreground. */
   interruptionEnded(shouldResume: boolean): void;
   /** Headphones or a Bluetooth speaker disconnected, so the sound would move to the phone's speaker. */
   routeLost(): void;

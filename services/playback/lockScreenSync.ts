@@ -37,7 +37,11 @@ export function connectLockScreen(
 
   session.subscribe(updateControls);
   settings.subscribe(updateControls);
-  system.subscribe(updateControls);
+  system.subscribe(({ isForeground }) => {
+    // The controls hold Android's foreground service, and Android 12 and older cannot dismiss them.
+    if (isForeground) isPlayOffered = false;
+    updateControls();
+  });
 
   mediaSession.on('play', playback.play);
   mediaSession.on('stopListening', () => adaptive.setAdaptiveOn(false));

@@ -6,7 +6,7 @@
 //   starting, playing         -- Stop ----------------------------> fadingOut -> stopped
 //   starting, playing         -- the system takes the output -----> interrupted
 //   playing                   -- the output stalls ---------------> starting
-//   interrupted               -- it ends, Play, or foreground ----> starting
+//   interrupted               -- it ends, or Play ----------------> starting
 //   interrupted               -- Stop, or told to stay silent ----> stopped
 //   any running state         -- stopAt, or headphones lost ------> stopped
 
@@ -39,7 +39,7 @@ export function createPlaybackController(
   stores: AppStores,
   { clock, reportError }: Pick<Adapters, 'clock' | 'reportError'>,
 ): PlaybackController {
-  const { session, settings, notices, system } = stores;
+  const { session, settings, notices } = stores;
   const countdown = createSleepCountdown(engine, stores, clock);
   const { beginRequest } = createRequestTracker();
   let consecutiveStallCount = 0;
@@ -146,10 +146,6 @@ export function createPlaybackController(
   });
   engine.on('routeLost', () => {
     if (isActive()) endSession('headphonesLost');
-  });
-  // The end of an interruption is not always reported.
-  system.subscribe((status, previousStatus) => {
-    if (status.isForeground && !previousStatus.isForeground) resumeIfInterrupted();
   });
   settings.subscribe(({ settings: next }, { settings: previous }) => {
     const hasTimerChanged =
