@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '@/stores/settingsStore';
 import type { Adapters } from '@/types/adapters';
 import type { Unsubscribe } from '@/types/events';
 import type { Settings } from '@/types/settings';
+import { createCommandQueue } from '@/utils/commandQueue';
 import { isSessionActive } from '@/utils/sessionState';
 
 import { openDocumentFile, type DocumentFile } from './documentFile';
@@ -43,8 +44,8 @@ export async function connectPersistence(
   adapters: Pick<Adapters, 'storage' | 'clock' | 'reportError'>,
 ): Promise<void> {
   const { showNotice, dismissNotice } = stores.notices.getState();
+  const enqueue = createCommandQueue();
   let file: DocumentFile | null = null;
-  let saveQueue = Promise.resolve();
   let isSaveQueued = false;
   let cancelWriteTimer: Unsubscribe | null = null;
 
@@ -81,7 +82,7 @@ export async function connectPersistence(
     cancelWriteTimer = null;
     if (isSaveQueued) return;
     isSaveQueued = true;
-    saveQueue = saveQueue.then(saveDocument);
+    void enqueue(saveDocument);
   }
 
   function scheduleSave(): void {

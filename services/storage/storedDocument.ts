@@ -75,7 +75,7 @@ const settingsSchema = z
     micExplained: z.boolean().catch(DEFAULT_SETTINGS.micExplained),
     schemaVersion: z.literal(SCHEMA_VERSION).catch(SCHEMA_VERSION),
   })
-  .transform((settings) =>
+  .transform((settings): Settings =>
     settings.timerMinutes === null ? settings : { ...settings, timerClockTime: null },
   );
 
