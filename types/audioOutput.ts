@@ -2,7 +2,6 @@
 // react-native-audio-api, the DOM and node-web-audio-api are all assignable without casts.
 
 export interface GraphParam {
-  value: number;
   setValueAtTime(value: number, timeSeconds: number): unknown;
   linearRampToValueAtTime(value: number, timeSeconds: number): unknown;
   cancelAndHoldAtTime(timeSeconds: number): unknown;
@@ -10,16 +9,11 @@ export interface GraphParam {
 
 export interface GraphNode {
   connect(destination: GraphNode | GraphParam): unknown;
-  disconnect(destination?: GraphNode | GraphParam): void;
+  disconnect(destination: GraphNode | GraphParam): void;
 }
 
 export interface GainGraphNode extends GraphNode {
   readonly gain: GraphParam;
-}
-
-export interface OscillatorGraphNode extends GraphNode {
-  start(timeSeconds: number): void;
-  stop(timeSeconds: number): void;
 }
 
 export interface ChannelOptions {
@@ -50,7 +44,6 @@ export interface OutputContext {
   createBiquad(options: ChannelOptions & BiquadOptions): GainGraphNode;
   createIirFilter(options: ChannelOptions & { feedforward: number[]; feedback: number[] }): GraphNode;
   createWaveShaper(options: ChannelOptions & { curve: Float32Array<ArrayBuffer> }): GraphNode;
-  createOscillator(options: ChannelOptions & { frequency: number }): OscillatorGraphNode;
   /** `onBlockEnded` is called once for each block that has finished playing. */
   createSampleQueue(onBlockEnded: () => void): SampleQueue;
   /** Starts rendering. Rejects if the output cannot start. */

@@ -4,6 +4,7 @@ import { SAMPLE_RATE_HZ } from '@/types/audioFormat';
 import type { BiquadOptions } from '@/types/audioOutput';
 import { MAX_TONE, type NoiseColour } from '@/types/settings';
 
+/** The arrays have equal lengths, because node-web-audio-api 1.0.9 misreads unequal ones. */
 export interface IirCoefficients {
   feedforward: number[];
   feedback: number[];
@@ -37,7 +38,7 @@ const PINK_SLOPE: IirCoefficients = {
 // An integrator with a leak of 0.02 per sample is a one-pole low-pass at this frequency.
 const BROWN_CORNER_HZ = 150;
 const BROWN_POLE = Math.exp((-2 * Math.PI * BROWN_CORNER_HZ) / SAMPLE_RATE_HZ);
-const BROWN_SLOPE: IirCoefficients = { feedforward: [1 - BROWN_POLE], feedback: [1, -BROWN_POLE] };
+const BROWN_SLOPE: IirCoefficients = { feedforward: [1 - BROWN_POLE, 0], feedback: [1, -BROWN_POLE] };
 
 export const COLOUR_DESCRIPTIONS: Record<NoiseColour, ColourDescription> = {
   white: { biquads: [], wobbleDepth: 0 },

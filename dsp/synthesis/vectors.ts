@@ -24,3 +24,27 @@ export function addScaledVector(target: Float64Array, source: Float64Array, scal
     target[index] += source[index] * scale;
   }
 }
+
+export function scaleVector(vector: Float64Array, scale: number): Float64Array {
+  const scaled = new Float64Array(vector.length);
+  addScaledVector(scaled, vector, scale);
+  return scaled;
+}
+
+export function getMaximum(vector: Float64Array): number {
+  const length = vector.length;
+  let maximum = -Infinity;
+  for (let index = 0; index < length; index++) {
+    if (vector[index] > maximum) maximum = vector[index];
+  }
+  return maximum;
+}
+
+export function getSum(vector: Float64Array): number {
+  const length = vector.length;
+  let sum = 0;
+  for (let index = 0; index < length; index++) {
+    sum += vector[index];
+  }
+  return sum;
+}
