@@ -1,1 +1,12 @@
-export {};
+import 'react-native-gesture-handler/jestSetup';
+import '@/i18n';
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./fakeBottomSheet'));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// expo-router's testing library installs this mock, which lacks `useReducedMotion` in Reanimated 4.5.1.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: jest.fn(() => false),
+}));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));

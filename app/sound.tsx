@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenScaffold } from '@/components/layout/ScreenScaffold';
+import { ColourGrid } from '@/components/sound/ColourGrid';
+import { TonePanel } from '@/components/sound/TonePanel';
+
+export default function SoundRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenScaffold title={t('sound.title')}>
+      <ColourGrid />
+      <TonePanel />
+    </ScreenScaffold>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ThemedIcon } from '@/components/ui/ThemedIcon';
+import { ThemedPressable } from '@/components/ui/ThemedPressable';
+import { useAppServices, useSession } from '@/hooks/appServices';
+import { colourTokens, radii } from '@/theme';
+import { isSessionActive } from '@/utils/sessionState';
+
+/** Play or Stop. During the stop fade it is Play again, which reverses the fade. */
+export function PlayButton({ size }: { size: number }): ReactElement {
+  const { t } = useTranslation();
+  const { playback } = useAppServices();
+  const state = useSession((session) => session.state);
+  const isStopButton = isSessionActive(state);
+
+  return (
+    <ThemedPressable
+      accessibilityLabel={t(isStopButton ? 'common.stop' : 'common.play')}
+      aria-busy={state === 'starting'}
+      onPress={() => (isStopButton ? playback.stop() : playback.play())}
+      style={[styles.button, { width: size, height: size }]}
+    >
+      {state === 'starting' ? (
+        <ActivityIndicator color={colourTokens.text} aria-hidden />
+      ) : (
+        // A triangle looks centred when it is slightly to the right of the centre.
+        <View style={!isStopButton && { paddingLeft: size * 0.06 }}>
+          <ThemedIcon name={isStopButton ? 'stop' : 'play'} size={Math.round(size * 0.4)} colour="text" />
+        </View>
+      )}
+    </ThemedPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colourTokens.action,
+    boxShadow: `0 0 20px ${colourTokens.actionGlow}`,
+  },
+});

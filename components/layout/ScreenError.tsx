@@ -1,0 +1,33 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ThemedButton } from '@/components/ui/ThemedButton';
+import { useAppServices, useSession } from '@/hooks/appServices';
+import { isSessionActive } from '@/utils/sessionState';
+
+import { MessageScreen } from './MessageScreen';
+
+/** Replaces the screens after a render error. Playback runs outside React, so it continues and can be stopped. */
+export function ScreenError({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { playback, reportError } = useAppServices();
+  const isActive = useSession((session) => isSessionActive(session.state));
+
+  useEffect(() => {
+    reportError(error);
+  }, [error, reportError]);
+
+  return (
+    <MessageScreen
+      icon="cloudy-night-outline"
+      title={t('notices.screenError.title')}
+      detail={t('notices.screenError.detail')}
+    >
+      <ThemedButton label={t('notices.tryAgain')} onPress={retry} />
+      {isActive && (
+        <ThemedButton variant="outline" label={t('notices.screenError.stop')} onPress={playback.stop} />
+      )}
+    </MessageScreen>
+  );
+}
