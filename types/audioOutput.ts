@@ -9,7 +9,7 @@ export interface GraphParam {
 
 export interface GraphNode {
   connect(destination: GraphNode | GraphParam): unknown;
-  disconnect(destination: GraphNode | GraphParam): void;
+  disconnect(destination?: GraphNode | GraphParam): void;
 }
 
 export interface GainGraphNode extends GraphNode {
