@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+
+import { ThemedText } from '@/components/ui/ThemedText';
+import { space, type TextVariant } from '@/theme';
+
+import { StepperArrow } from './StepperArrow';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ArrowStepperProps {
+  name: string;
+  text: string;
+  textVariant?: TextVariant;
+  unit?: string;
+  /** What a screen reader says after each step: the whole duration or time, since a step can carry over. */
+  spokenValue: string;
+  stepMinutes: number;
+  canIncrease?: boolean;
+  canDecrease?: boolean;
+  /** Called with `stepMinutes` or its negative. */
+  onStep: (stepMinutes: number) => void;
+}
+
+export function ArrowStepper({
+  name,
+  text,
+  textVariant = 'numeral',
+  unit,
+  spokenValue,
+  stepMinutes,
+  canIncrease = true,
+  canDecrease = true,
+  onStep,
+}: ArrowStepperProps): ReactElement {
+  const { t } = useTranslation();
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'increment' && canIncrease) onStep(stepMinutes);
+    if (nativeEvent.actionName === 'decrement' && canDecrease) onStep(-stepMinutes);
+  }
+
+  return (
+    <View style={styles.column}>
+      <StepperArrow
+        icon="chevron-up"
+        accessibilityLabel={t('timer.stepper.increase', { name })}
+        isEnabled={canIncrease}
+        onStep={() => onStep(stepMinutes)}
+      />
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityLabel={name}
+        aria-valuetext={spokenValue}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={styles.value}
+      >
+        <ThemedText variant={textVariant}>{text}</ThemedText>
+        {unit !== undefined && <ThemedText colour="softText">{unit}</ThemedText>}
+      </View>
+      <StepperArrow
+        icon="chevron-down"
+        accessibilityLabel={t('timer.stepper.decrease', { name })}
+        isEnabled={canDecrease}
+        onStep={() => onStep(-stepMinutes)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { minWidth: 72, alignItems: 'center', justifyContent: 'space-between' },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: space.x1 },
+});

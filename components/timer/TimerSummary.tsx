@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { GlassPanel } from '@/components/ui/GlassPanel';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useSession, useSystemStatus } from '@/hooks/appServices';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useStopTime } from '@/hooks/useStopTime';
+import { useStopTimeLabel } from '@/hooks/useStopTimeLabel';
+import { radii, space } from '@/theme';
+import { formatClockTime } from '@/utils/clockTime';
+import { MS_PER_MINUTE } from '@/utils/timeUnits';
+
+import { getRemainingMinutes } from './remainingMinutes';
+import { useDurationFormatter, type DurationStyle } from './useDurationFormatter';
+
+export function TimerSummary(): ReactElement {
+  const { t } = useTranslation();
+  const formatDuration = useDurationFormatter();
+  const is24HourClock = useSystemStatus((status) => status.is24HourClock);
+  const isFading = useSession((session) => session.isTimerFading);
+  const { stopAt, isRunning } = useStopTime();
+  const now = useCurrentTime(
+    stopAt === null ? null : MS_PER_MINUTE,
+    isRunning && stopAt !== null ? stopAt : 0,
+  );
+  const stopTimeLabel = useStopTimeLabel();
+  useAnnouncement(stopTimeLabel);
+
+  function getDetail(style: DurationStyle): string {
+    if (stopAt === null) return t('timer.details.off');
+    if (isRunning && isFading) return t('timer.details.fading');
+    const duration = formatDuration(getRemainingMinutes(stopAt, now), style);
+    return t(isRunning ? 'timer.details.running' : 'timer.details.waiting', { duration });
+  }
+
+  return (
+    <GlassPanel accessible aria-label={`${stopTimeLabel}. ${getDetail('spoken')}`} style={styles.panel}>
+      <ThemedText variant="label" colour="softText">
+        {t(stopAt === null ? 'timer.offLabel' : 'timer.stopsAt')}
+      </ThemedText>
+      <ThemedText variant="hero">
+        {stopAt === null ? t('timer.off') : formatClockTime(stopAt, is24HourClock)}
+      </ThemedText>
+      <ThemedText variant="footnote" colour="softText" isCentred>
+        {getDetail('short')}
+      </ThemedText>
+    </GlassPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 0,
+    paddingVertical: space.x2,
+    borderRadius: radii.large,
+  },
+});
