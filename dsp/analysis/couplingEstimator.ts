@@ -1,0 +1,120 @@
+import { getBlockCount } from './analysisFormat';
+import { type BandValues, createBandValues, pushBounded, sumRange } from './bandValues';
+import { STEADY_MARGINS } from './detectionMargins';
+import type { OutputLevels } from './outputHistory';
+import { getPercentile } from './percentile';
+
+const BASELINE_PERCENT = 20;
+const HISTORY_SECONDS = 30;
+const BLOCKS_PER_ENTRY = getBlockCount(1);
+
+/** The quietest level of the last 30 s, divided between our own noise and steady room sound. */
+export interface CouplingEstimate {
+  /** Measured power over output power, if all of that level is our own noise. */
+  apparentGains: BandValues;
+  /** The speaker-to-microphone coupling: the apparent gain, less what is known to be room sound. */
+  couplingGains: BandValues;
+  /** The 20th percentile of the room sound; 0 where it is within the estimation error. */
+  baselinePowers: BandValues;
+}
+
+export interface CouplingEstimator {
+  /** Returns `null` until the first window after a restart. */
+  getEstimate(): CouplingEstimate | null;
+  /** Takes the measured power of each 1 s window, and keeps one a second. */
+  addWindow(powers: BandValues, output: OutputLevels): void;
+  /** Replaces the coupling with a measured one. The history restarts. */
+  setCoupling(couplingGains: BandValues): void;
+  /** Discards the history, but keeps what is known about the coupling. */
+  restart(): void;
+}
+
+interface HistoryEntry {
+  powers: BandValues;
+  outputPowers: BandValues;
+}
+
+/** Returns the spec's baseline: the 20th percentile of `history`, which spans the last 30 s. */
+export function getBaseline(history: readonly number[]): number {
+  return getPercentile(history, BASELINE_PERCENT);
+}
+
+/** Returns the spec's feedback avoidance: the measured power less the generated power times the coupling. */
+export function subtractEcho(measuredPower: number, outputPower: number, couplingGain: number): number {
+  return Math.max(0, measuredPower - couplingGain * outputPower);
+}
+
+/** Returns the power of second-order distortion relative to each band's own power, up to a constant. */
+function getDistortionExposures(outputPowers: BandValues): number[] {
+  const totalPower = sumRange(outputPowers);
+  return outputPowers.map((power) => totalPower ** 2 / power);
+}
+
+/**
+ * Room sound only ever adds to the measured power, so on an unchanged path the lowest apparent gain so far is
+ * the best estimate of the coupling. A hum that starts later stays room sound for as long as it lasts.
+ */
+export function createCouplingEstimator(): CouplingEstimator {
+  let history: HistoryEntry[] = [];
+  let lowestGains: BandValues = createBandValues(() => Infinity);
+  let estimate: CouplingEstimate | null = null;
+  let previous: { estimate: CouplingEstimate; unliftedPowers: BandValues } | null = null;
+  let blocksUntilEntry = 0;
+
+  /** A louder or different sound can distort more, which raises the gain that is ours. */
+  function relaxLowestGains(unliftedPowers: BandValues): void {
+    if (previous === null) return;
+    const { baselinePowers } = previous.estimate;
+    const previousExposures = getDistortionExposures(previous.unliftedPowers);
+    const exposures = getDistortionExposures(unliftedPowers);
+    lowestGains = lowestGains.map((gain, bandIndex) =>
+      baselinePowers[bandIndex] > 0
+        ? gain
+        : gain * Math.max(1, exposures[bandIndex] / previousExposures[bandIndex]),
+    );
+  }
+
+  function computeEstimate(unliftedPowers: BandValues): CouplingEstimate {
+    const apparentGains = createBandValues((bandIndex) =>
+      getBaseline(history.map((entry) => entry.powers[bandIndex] / entry.outputPowers[bandIndex])),
+    );
+    lowestGains = lowestGains.map((gain, bandIndex) => Math.min(gain, apparentGains[bandIndex]));
+    const couplingGains = apparentGains.map((gain, bandIndex) =>
+      Math.min(gain, lowestGains[bandIndex] * STEADY_MARGINS[bandIndex]),
+    );
+    const baselinePowers = couplingGains.map((gain, bandIndex) => {
+      if (gain === apparentGains[bandIndex]) return 0;
+      const baselinePower = getBaseline(
+        history.map((entry) => subtractEcho(entry.powers[bandIndex], entry.outputPowers[bandIndex], gain)),
+      );
+      const errorPower = (STEADY_MARGINS[bandIndex] - 1) * gain * unliftedPowers[bandIndex];
+      return baselinePower > errorPower ? baselinePower : 0;
+    });
+    return { apparentGains, couplingGains, baselinePowers };
+  }
+
+  function restart(): void {
+    history = [];
+    estimate = null;
+    blocksUntilEntry = 0;
+  }
+
+  return {
+    getEstimate: () => estimate,
+    addWindow(powers, { window, unliftedPowers }) {
+      if (blocksUntilEntry-- > 0) return;
+      blocksUntilEntry = BLOCKS_PER_ENTRY - 1;
+      if (history.length === 0) relaxLowestGains(unliftedPowers);
+      // The lower bound of the output errs toward a higher coupling, and so toward less lift.
+      pushBounded(history, { powers, outputPowers: window.minPowers }, HISTORY_SECONDS);
+      estimate = computeEstimate(unliftedPowers);
+      previous = { estimate, unliftedPowers };
+    },
+    setCoupling(couplingGains) {
+      lowestGains = couplingGains;
+      previous = null;
+      restart();
+    },
+    restart,
+  };
+}

@@ -1,0 +1,14 @@
+import { BAND_CENTERS_HZ } from '@/dsp/bands';
+
+import { type BandValues, createBandValues } from './bandValues';
+
+/**
+ * The factor by which the measured power must exceed the expected power to count as room sound. The power
+ * of noise over 1 s has a relative deviation of about 2.4 / sqrt(centerHz); the minimum covers model errors.
+ */
+export const DETECTION_MARGINS: BandValues = createBandValues((bandIndex) =>
+  Math.max(1.55, 1 + 24 / Math.sqrt(BAND_CENTERS_HZ[bandIndex])),
+);
+
+/** The same for a percentile of many windows, which varies less. */
+export const STEADY_MARGINS: BandValues = DETECTION_MARGINS.map(Math.sqrt);

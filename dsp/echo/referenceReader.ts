@@ -1,0 +1,49 @@
+import { ANALYSIS_BLOCK_LENGTH } from '@/dsp/analysis/analysisFormat';
+import type { BufferPool } from '@/dsp/analysis/bufferPool';
+import { createDecimator } from '@/dsp/analysis/decimator';
+
+/** Covers the longest delay and the block that is read from it. */
+const SLOT_COUNT = 6;
+
+/** Returns one 250 ms block of the source's white noise at 48 kHz, if it is available. */
+export type SourceBlockReader = (blockIndex: number) => Float32Array | undefined;
+
+/**
+ * Returns a function that reads 250 ms of the source at 16 kHz from any `startIndex`, into an array that
+ * the next call overwrites. A source block is decimated when it is first needed; a missing one is silence.
+ */
+export function createReferenceReader(
+  pool: BufferPool,
+  getSourceBlock: SourceBlockReader,
+): (startIndex: number) => readonly number[] {
+  const silence: readonly number[] = pool.allocate(ANALYSIS_BLOCK_LENGTH);
+  const slots = Array.from({ length: SLOT_COUNT }, () => ({ blockIndex: -1, samples: silence }));
+  const reference = pool.allocate(ANALYSIS_BLOCK_LENGTH);
+  let decimatedSamples = silence;
+  const decimate = createDecimator(pool, (block) => {
+    decimatedSamples = block.slice();
+  });
+
+  function getBlock(blockIndex: number): readonly number[] {
+    const sourceBlock = getSourceBlock(blockIndex);
+    if (sourceBlock === undefined) return silence;
+    const slot = slots[blockIndex % SLOT_COUNT];
+    if (slot.blockIndex !== blockIndex) {
+      decimate(sourceBlock);
+      slot.blockIndex = blockIndex;
+      slot.samples = decimatedSamples;
+    }
+    return slot.samples;
+  }
+
+  return (startIndex) => {
+    const blockIndex = Math.floor(startIndex / ANALYSIS_BLOCK_LENGTH);
+    const offset = startIndex - blockIndex * ANALYSIS_BLOCK_LENGTH;
+    const firstLength = ANALYSIS_BLOCK_LENGTH - offset;
+    const first = getBlock(blockIndex);
+    const second = getBlock(blockIndex + 1);
+    for (let index = 0; index < firstLength; index++) reference[index] = first[offset + index];
+    for (let index = 0; index < offset; index++) reference[firstLength + index] = second[index];
+    return reference;
+  };
+}

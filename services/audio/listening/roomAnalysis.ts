@@ -1,0 +1,73 @@
+import { getBlockCount } from '@/dsp/analysis/analysisFormat';
+import { sumRange } from '@/dsp/analysis/bandValues';
+import { createOutputHistory, type OutputLevels } from '@/dsp/analysis/outputHistory';
+import { convertDbToPower } from '@/dsp/decibels';
+import type { BlockPowers } from '@/dsp/echo/echoCanceller';
+import type { AnalysisFrame } from '@/types/analysisFrame';
+import type { OutputMonitor } from '@/types/noiseOutput';
+
+import { createAnalysisFrame } from './analysisFrame';
+import type { ProbeControl } from './probeControl';
+import { createRoomModel } from './roomModel';
+
+/** After a change of the output, the latency and the 1 s window pass before the estimate restarts. */
+const SETTLING_BLOCK_COUNT = getBlockCount(1.75);
+
+/** The fade-in and a gradual volume change rise faster than this per block; Fan's wobble rises more slowly. */
+const MAX_SETTLED_RISE_RATIO = convertDbToPower(1.2);
+
+export interface RoomAnalysis {
+  analyseBlock(block: BlockPowers): AnalysisFrame;
+  handleSoundChange(): void;
+  handlePathChange(): void;
+}
+
+/** Decides what each block may be used for, and when what was learned no longer holds. */
+export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): RoomAnalysis {
+  const addOutputSample = createOutputHistory();
+  let model = createRoomModel();
+  let settlingBlockCount = SETTLING_BLOCK_COUNT;
+  let previousUnliftedPower = Infinity;
+
+  function restart(): void {
+    model.restart();
+    settlingBlockCount = SETTLING_BLOCK_COUNT;
+  }
+
+  function replaceModel(isReported: boolean): void {
+    model = createRoomModel();
+    probe.handlePathChange(isReported);
+    restart();
+  }
+
+  function sampleOutput(): OutputLevels {
+    const levels = addOutputSample({
+      unliftedPowers: output.getUnliftedBandPowers(),
+      liftDb: output.getLiftDb(),
+      probeGainDb: probe.getGainDb(),
+    });
+    const unliftedPower = sumRange(levels.unliftedPowers);
+    if (unliftedPower > MAX_SETTLED_RISE_RATIO * previousUnliftedPower) restart();
+    previousUnliftedPower = unliftedPower;
+    return levels;
+  }
+
+  return {
+    analyseBlock(block) {
+      const outputLevels = sampleOutput();
+      const { unliftedPowers } = outputLevels;
+      const use = settlingBlockCount > 0 ? 'none' : probe.advance();
+      settlingBlockCount = Math.max(0, settlingBlockCount - 1);
+      if (use !== 'none' && model.detectPathChange(block, outputLevels)) replaceModel(false);
+
+      const levels = model.addBlock(block, outputLevels, settlingBlockCount > 0 ? 'none' : use);
+      if (levels !== null && use === 'history') probe.review(levels, unliftedPowers);
+      return createAnalysisFrame({ output, unliftedPowers, levels, isProbing: probe.isActive() });
+    },
+    handleSoundChange() {
+      probe.cancel();
+      restart();
+    },
+    handlePathChange: () => replaceModel(true),
+  };
+}
