@@ -40,7 +40,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: BACKGROUND_COLOUR,
+      backgroundColor: '#171a4a',
     },
     // Expo's template and expo-file-system declare these.
     blockedPermissions: [
@@ -52,7 +52,7 @@ const config: ExpoConfig = {
     'expo-router',
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOUR },
+      { image: './assets/splash-icon.png', imageWidth: 190, backgroundColor: BACKGROUND_COLOUR },
     ],
     ['expo-status-bar', { style: 'light' }],
     // With background playback, expo-audio would declare a second foreground service.

@@ -3,8 +3,13 @@ const path = require('node:path');
 
 const { AndroidConfig, withDangerousMod } = require('expo/config-plugins');
 
-/** A debug build needs these to reach Metro and to show its error overlay, so only the release loses them. */
-const DEBUG_ONLY_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.SYSTEM_ALERT_WINDOW'];
+/** Only the release loses these, because a debug build needs them to reach Metro and to show its overlay. */
+const DEBUG_ONLY_PERMISSIONS = [
+  'android.permission.INTERNET',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // Declared by AndroidX Media3, a dependency of expo-audio's player, which the app never creates.
+  'android.permission.ACCESS_NETWORK_STATE',
+];
 
 /**
  * Writes the manifest of Android's release build type. It outranks the main manifest and those of all

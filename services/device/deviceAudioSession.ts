@@ -1,7 +1,7 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { createNanoEvents } from 'nanoevents';
-import { Platform } from 'react-native';
-import { AudioManager, type AudioEventSubscription } from 'react-native-audio-api';
+import { AppState, Platform } from 'react-native';
+import { AudioManager } from 'react-native-audio-api';
 
 import type { AudioSession, AudioSessionEvents } from '@/types/adapters';
 
@@ -10,8 +10,9 @@ import { readExternalOutputNames } from './externalOutputs';
 import { activateSessionCategory } from './sessionCategory';
 
 interface ActiveSession {
-  subscriptions: AudioEventSubscription[];
+  subscriptions: { remove(): void }[];
   externalOutputNames: string[];
+  /** From the start of an interruption until the next successful `activate`. */
   isInterrupted: boolean;
 }
 
@@ -74,10 +75,18 @@ export function createDeviceAudioSession(): AudioSession {
     }
   }
 
+  /** iOS does not always report the end of an interruption. If it still lasts, `activate` rejects. */
+  function handleAppStateChange(appState: string): void {
+    if (Platform.OS === 'ios' && appState === 'active' && session?.isInterrupted) {
+      emitter.emit('interruptionEnded', true);
+    }
+  }
+
   async function openSession(): Promise<ActiveSession> {
     const externalOutputNames = await readExternalOutputNames();
     AudioManager.observeVolumeChanges(true);
     const subscriptions = [
+      AppState.addEventListener('change', handleAppStateChange),
       AudioManager.addSystemEventListener('interruption', guardHandler(handleInterruption)),
       AudioManager.addSystemEventListener('routeChange', guardHandler(handleRouteChange)),
       AudioManager.addSystemEventListener(

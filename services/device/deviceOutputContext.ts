@@ -3,7 +3,6 @@ import {
   BiquadFilterNode,
   GainNode,
   IIRFilterNode,
-  OscillatorNode,
   WaveShaperNode,
   type AudioBufferQueueSourceNode,
 } from 'react-native-audio-api';
@@ -43,7 +42,6 @@ export function createDeviceOutputContext(): OutputContext {
     createGain: (options) => new GainNode(context, options),
     createBiquad: (options) => new BiquadFilterNode(context, options),
     createIirFilter: (options) => new IIRFilterNode(context, options),
-    createOscillator: (options) => new OscillatorNode(context, options),
     createWaveShaper({ curve, ...channelOptions }) {
       const node = new WaveShaperNode(context, channelOptions);
       // The native side of react-native-audio-api 0.13.6 ignores a `curve` given to the constructor.
