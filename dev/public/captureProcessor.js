@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 /** Posts each render quantum of the first input channel to the main thread. */
 class CaptureProcessor extends AudioWorkletProcessor {
   process([[samples]]) {

@@ -10,9 +10,8 @@ export function simulateSafeArea(conditions: ConditionsStore): void {
 
   function applyInsets({ phoneSize, isKeyboardShown }: Conditions): void {
     const { topInset, bottomInset } = PHONE_MODELS[phoneSize];
-    styleElement.textContent = `
-      [style*='safe-area-inset-top'] { padding: ${topInset}px 0 ${isKeyboardShown ? 0 : bottomInset}px !important; }
-      * { scrollbar-width: none; }`;
+    const padding = `${topInset}px 0 ${isKeyboardShown ? 0 : bottomInset}px`;
+    styleElement.textContent = `[style*='safe-area-inset-top'] { padding: ${padding} !important; }`;
   }
 
   applyInsets(conditions.getState());

@@ -5,6 +5,7 @@
   --action: #4169e6;
 
   display: flex;
+  flex: 1;
   justify-content: center;
   gap: 48px;
   height: 100%;

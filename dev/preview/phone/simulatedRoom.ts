@@ -8,8 +8,11 @@ import type { ConditionsStore } from './conditions';
 /** 1.5 s of sound, so that a busy main thread causes no gap. */
 const QUEUED_BLOCK_COUNT = 6;
 
-/** The listener wears headphones: the microphone hears none of the noise, and is less sensitive than the ear. */
-const MICROPHONE_GAIN = convertDbToAmplitude(-30);
+/**
+ * The listener wears headphones, so the microphone hears none of the noise. Without an echo, the analysis assumes
+ * a coupling of -35 dB; the same gain on the room makes the Sound Shape agree with what is heard.
+ */
+const MICROPHONE_GAIN = convertDbToAmplitude(-35);
 
 /** Returns a function that synthesises the next block of the selected room, or `null` for the real microphone. */
 function createBlockSource(conditions: ConditionsStore): () => Float32Array<ArrayBuffer> | null {

@@ -1,0 +1,36 @@
+/* A phone has no permanent scroll bars, no text selection by dragging and no focus ring on text fields. */
+.framed-app,
+.framed-app * {
+  scrollbar-width: none;
+}
+
+.framed-app {
+  user-select: none;
+}
+
+.framed-app input {
+  outline: none;
+}
+
+/* react-native-web draws the platform's switch in the style of Material 2. This gives it the shape of iOS's. */
+.framed-app div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100% !important;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    top: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin-left: 2px !important;
+    background: #eef1ff !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
+}
