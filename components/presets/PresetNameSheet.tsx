@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ModalSheet } from '@/components/ui/ModalSheet';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import type { SavePresetError } from '@/hooks/usePresets';
 import type { PresetSettings } from '@/types/settings';
 
 import { PresetNameForm } from './PresetNameForm';
 import { PresetSummary } from './PresetSummary';
-
-/** The least window height, in dp at font scale 1, at which the summary fits above the keyboard. */
-const MIN_HEIGHT_FOR_SUMMARY = 700;
 
 interface PresetNameSheetProps {
   isOpen: boolean;
@@ -30,7 +28,9 @@ export function PresetNameSheet({
   onSubmit,
   onClose,
 }: PresetNameSheetProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const doesSummaryFitAboveKeyboard = !isShortWindow && !isLargeText;
   const [draftName, setDraftName] = useState<string | null>(null);
 
   function discardDraftAndClose(): void {
@@ -46,7 +46,7 @@ export function PresetNameSheet({
 
   return (
     <ModalSheet isOpen={isOpen} onClose={onClose} title={title}>
-      {height / fontScale >= MIN_HEIGHT_FOR_SUMMARY && <PresetSummary settings={settings} tileSize={52} />}
+      {doesSummaryFitAboveKeyboard && <PresetSummary settings={settings} tileSize={52} />}
       <PresetNameForm
         initialName={draftName ?? currentName}
         onChangeName={setDraftName}

@@ -1,0 +1,1 @@
+export { PresetLibrary as default } from '@/components/presets/PresetLibrary';

@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ModalSheet } from '@/components/ui/ModalSheet';
+import { GroupedRow, RowGroup } from '@/components/ui/RowGroup';
+import { ThemedButton } from '@/components/ui/ThemedButton';
+import { ThemedIcon } from '@/components/ui/ThemedIcon';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { useAppServices } from '@/hooks/appServices';
+import { useConfirmation } from '@/hooks/useConfirmation';
+
+export function ResetSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { stores } = useAppServices();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [confirmation, showConfirmation] = useConfirmation();
+
+  const closeSheet = (): void => setIsSheetOpen(false);
+
+  function confirmReset(): void {
+    stores.settings.getState().resetSettings();
+    closeSheet();
+    showConfirmation(t('about.reset.done'));
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <GroupedRow
+          icon="refresh-outline"
+          title={t('about.reset.action')}
+          detail={confirmation ?? t('about.reset.presetsKept')}
+          trailing={confirmation !== undefined && <ThemedIcon name="checkmark-circle" />}
+          isDestructive
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      <ModalSheet isOpen={isSheetOpen} onClose={closeSheet} title={t('about.reset.title')}>
+        <ThemedText colour="softText">{t('about.reset.consequence')}</ThemedText>
+        <RowGroup>
+          <GroupedRow icon="bookmark-outline" title={t('about.reset.presetsKept')} />
+        </RowGroup>
+        <ThemedButton variant="danger" label={t('about.reset.confirm')} onPress={confirmReset} />
+        <ThemedButton variant="plain" label={t('common.cancel')} onPress={closeSheet} />
+      </ModalSheet>
+    </>
+  );
+}
