@@ -19,4 +19,6 @@ export interface AnalysisFrame {
   /** Whether room sound is detected in the band and the speaker can play that band. */
   isBandLiftable: readonly boolean[];
   estimatorState: EstimatorState;
+  /** Whether the echo canceller removed our own noise from this frame's window. */
+  isCancellingEcho: boolean;
 }

@@ -2,12 +2,15 @@ import { BAND_CENTERS_HZ } from '@/dsp/bands';
 
 import { type BandValues, createBandValues } from './bandValues';
 
+const MIN_MARGIN = 1.55;
+const MARGIN_AT_1_HZ = 24;
+
 /**
  * The factor by which the measured power must exceed the expected power to count as room sound. The power
  * of noise over 1 s has a relative deviation of about 2.4 / sqrt(centerHz); the minimum covers model errors.
  */
 export const DETECTION_MARGINS: BandValues = createBandValues((bandIndex) =>
-  Math.max(1.55, 1 + 24 / Math.sqrt(BAND_CENTERS_HZ[bandIndex])),
+  Math.max(MIN_MARGIN, 1 + MARGIN_AT_1_HZ / Math.sqrt(BAND_CENTERS_HZ[bandIndex])),
 );
 
 /** The same for a percentile of many windows, which varies less. */

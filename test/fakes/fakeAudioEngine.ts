@@ -16,6 +16,7 @@ export function createAnalysisFrame(overrides: Partial<AnalysisFrame> = {}): Ana
     baselineDb: fillBands(-120),
     isBandLiftable: new Array(BAND_COUNT).fill(false),
     estimatorState: 'ready',
+    isCancellingEcho: false,
     ...overrides,
   };
 }

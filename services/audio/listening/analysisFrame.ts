@@ -46,5 +46,6 @@ export function createAnalysisFrame({
       (roomDb, bandIndex) => roomDb > SILENCE_DB && bandIndex >= firstPlayableBandIndex,
     ),
     estimatorState: isProbing ? 'probing' : levels === null ? 'settling' : 'ready',
+    isCancellingEcho: levels?.isCancellingEcho ?? false,
   };
 }

@@ -13,6 +13,7 @@ export interface RoomLevels {
   couplingGains: BandValues;
   firstPlayableBandIndex: number;
   isProbed: boolean;
+  isCancellingEcho: boolean;
 }
 
 /** Everything learned about one acoustic path. A new path needs a new model. */
@@ -62,6 +63,7 @@ export function createRoomModel(): RoomModel {
         couplingGains: estimate.couplingGains,
         firstPlayableBandIndex,
         isProbed,
+        isCancellingEcho: residual !== null,
       };
     },
     restart() {
