@@ -17,6 +17,8 @@ const PHONE_TEST_DIRECTORIES = ['app', 'components', 'hooks', 'theme', 'services
 );
 
 const sharedOptions = {
+  // A global lookup is slow inside Jest's sandbox, and signal processing makes millions of them.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 };
@@ -26,8 +28,14 @@ const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    ...sharedOptions.moduleNameMapper,
+    // Metro bundles the library's TypeScript source, so the contract tests run that too.
+    '^react-native-audio-api$': 'react-native-audio-api/src',
+  },
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
   testMatch: PHONE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.{ts,tsx}`),
+  testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
 });
 
 module.exports = {
@@ -39,8 +47,6 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: PHONE_TEST_DIRECTORIES,
-      // A global lookup is slow inside Jest's sandbox, and signal processing makes millions of them.
-      sandboxInjectedGlobals: ['Math'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),
