@@ -13,7 +13,7 @@ export interface ColourResponse {
   power: Float64Array;
 }
 
-function convertBiquadToIir(biquad: BiquadOptions): IirCoefficients {
+export function convertBiquadToIir(biquad: BiquadOptions): IirCoefficients {
   const { b0, b1, b2, a1, a2 } = getBiquadCoefficients(biquad);
   return { feedforward: [b0, b1, b2], feedback: [1, a1, a2] };
 }
