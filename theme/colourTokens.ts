@@ -19,6 +19,7 @@ export const colourTokens = {
 
   text: '#ffffff',
   softText: '#c6cadb',
+  placeholderText: '#9298ad',
   action: '#4169e6',
   actionGlow: 'rgba(65, 105, 230, 0.45)',
   link: '#b4c5ff',
@@ -28,7 +29,7 @@ export const colourTokens = {
   danger: '#ffa8a8',
   dangerSurface: '#b3323f',
 
-  track: '#7d8296',
+  track: '#82879b',
   filledTrack: '#a3b9ff',
   thumb: '#eef1ff',
   thumbShadow: 'rgba(0, 0, 0, 0.45)',

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -21,7 +22,9 @@ export function NoticeBanner({ style }: { style?: StyleProp<ViewStyle> }): React
   const { t } = useTranslation();
   const { stores, playback, adaptive } = useAppServices();
   const notice = useStore(stores.notices, (state) => state.notices.at(-1));
-  if (!notice) return null;
+  // A covered screen stays mounted, and its banner would be announced a second time.
+  const isFocused = useIsFocused();
+  if (!notice || !isFocused) return null;
 
   const actions: Partial<Record<Notice, BannerAction>> = {
     outputFailed: { label: t('notices.tryAgain'), onPress: () => playback.play() },

@@ -36,7 +36,7 @@ export function SheetTextField({
         accessibilityLabel={label}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={getMaxFontScale('heading')}
-        placeholderTextColor={colourTokens.track}
+        placeholderTextColor={colourTokens.placeholderText}
         selectionColor={colourTokens.filledTrack}
         style={[styles.input, errorMessage !== undefined && styles.invalidInput]}
         {...inputProps}

@@ -31,6 +31,7 @@ export function useSliderGesture({
 }: SliderGestureOptions): ComposedGesture {
   const startFraction = useRef(fraction);
 
+  /* eslint-disable react-hooks/refs -- The builder stores these callbacks; it does not call them in render. */
   const pan = Gesture.Pan()
     .withTestId(`${name} pan`)
     .enabled(trackWidth > 0)
@@ -41,6 +42,7 @@ export function useSliderGesture({
       startFraction.current = fraction;
     })
     .onUpdate(({ translationX }) => onChange(startFraction.current + translationX / trackWidth));
+  /* eslint-enable react-hooks/refs */
 
   const tap = Gesture.Tap()
     .withTestId(`${name} tap`)

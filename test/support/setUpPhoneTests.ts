@@ -10,3 +10,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: jest.fn(() => false),
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+
+// @gluestack-ui/themed 1.1.73 reads React Native's deprecated SafeAreaView on import. The app never renders it.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('SafeAreaView has been deprecated')) printWarning(message, ...details);
+};
