@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSimulatedPhone } from '@/test/fakes/createSimulatedPhone';
 
@@ -52,14 +52,21 @@ const ACTIONS = {
   },
 };
 
+/** The actions that change the session state are drawn as often as all the others together. */
+const FREQUENT_ACTIONS = [
+  'play',
+  'play',
+  'stop',
+  'beginInterruption',
+  'endInterruption',
+  'disconnectHeadphones',
+];
+
 const stepArbitrary = fc.record({
-  action: fc.oneof(
-    { arbitrary: fc.constant('play'), weight: 1 },
-    { arbitrary: fc.constantFrom(...Object.keys(ACTIONS)), weight: 5 },
-  ),
+  action: fc.oneof(fc.constantFrom(...FREQUENT_ACTIONS), fc.constantFrom(...Object.keys(ACTIONS))),
   // A few microtasks put the next action in the middle of the engine's asynchronous work.
   delay: fc.oneof(
-    fc.record({ microtaskCount: fc.nat(30) }),
+    fc.record({ microtaskCount: fc.nat(15) }),
     fc.record({ seconds: fc.constantFrom(0.25, 0.5, 1, 2.5) }),
   ),
 });
@@ -67,7 +74,7 @@ const stepArbitrary = fc.record({
 const sequenceArbitrary = fc.record({
   platform: fc.constantFrom('ios', 'android'),
   settings: fc.record({ adaptiveOn: fc.boolean(), timerMinutes: fc.constantFrom(null, 5) }),
-  steps: fc.array(stepArbitrary, { minLength: 5, maxLength: 20 }),
+  steps: fc.array(stepArbitrary, { minLength: 10, maxLength: 30, size: 'max' }),
 });
 
 function expectStateToMatchOutput(phone) {
