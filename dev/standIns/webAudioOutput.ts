@@ -67,7 +67,8 @@ export function createWebAudioOutput({
       return node;
     },
     createIirFilter: (options) => new IIRFilterNode(context, options),
-    createWaveShaper: (options) => new WaveShaperNode(context, options),
+    // Inside Jest's sandbox, node-web-audio-api 1.0.9 does not recognise a typed array here.
+    createWaveShaper: (options) => new WaveShaperNode(context, { ...options, curve: [...options.curve] }),
     createSampleQueue,
     resume,
     close() {
