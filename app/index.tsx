@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { DOCK_OVERLAP, dockStyles } from '@/components/layout/dockStyles';
 import { NoticeBanner } from '@/components/layout/NoticeBanner';
 import { ScreenBackground } from '@/components/layout/ScreenBackground';
 import { useContentColumnStyle } from '@/components/layout/useContentColumnStyle';
@@ -27,18 +28,17 @@ export default function PlayerRoute(): ReactElement {
       <ScrollView
         indicatorStyle="white"
         alwaysBounceVertical={false}
-        contentContainerStyle={[columnStyle, styles.content, { gap }]}
+        contentContainerStyle={[columnStyle, { flexGrow: 1, gap, paddingBottom: DOCK_OVERLAP + gap }]}
+        style={dockStyles.body}
       >
         <PlayerDial />
         <PlaybackMessage />
         <AdaptiveRow />
         <VolumePanel />
       </ScrollView>
-      <View style={[columnStyle, { marginTop: gap }]}>
+      <View style={columnStyle}>
         <SoundPill />
       </View>
     </ScreenBackground>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

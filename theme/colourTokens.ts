@@ -7,6 +7,8 @@ export const colourTokens = {
   tealGlow: '#0c343a',
   sheet: '#11151f',
   raised: '#242936',
+  /** The opaque pill at the bottom of a screen, under which the content scrolls. */
+  dock: '#1b222d',
   scrim: '#000000',
 
   panel: 'rgba(255, 255, 255, 0.07)',

@@ -18,8 +18,6 @@ export const gluestackConfig = {
     Slider: createStyle({ justifyContent: 'center', height: SLIDER_THUMB_SIZE }),
     SliderTrack: createStyle({
       backgroundColor: colourTokens.track,
-      borderRadius: radii.pill,
-      overflow: 'hidden',
     }),
     SliderFilledTrack: createStyle({ height: '100%' }),
     SliderThumb: createStyle({

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { type BannerAction, ThemedBanner } from '@/components/ui/ThemedBanner';
@@ -17,11 +17,15 @@ const NOTICE_ICONS: Record<Notice, IconName> = {
   storageWriteFailed: 'alert-circle-outline',
 };
 
+/** With large text, a banner scrolls within this fraction of the window and leaves the rest to the screen. */
+const MAX_HEIGHT_FRACTION = 0.4;
+
 /** Shows the newest notice. Dismissing it reveals the one before, so banners never fill a small screen. */
 export function NoticeBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const { stores, playback, adaptive } = useAppServices();
   const notice = useStore(stores.notices, (state) => state.notices.at(-1));
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   // A covered screen stays mounted, and its banner would be announced a second time.
   const isFocused = useIsFocused();
   if (!notice || !isFocused) return null;
@@ -32,7 +36,11 @@ export function NoticeBanner({ style }: { style?: StyleProp<ViewStyle> }): React
   };
 
   return (
-    <View style={style}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      indicatorStyle="white"
+      style={[{ flexGrow: 0, maxHeight }, style]}
+    >
       <ThemedBanner
         icon={NOTICE_ICONS[notice]}
         title={t(`notices.${notice}.title`)}
@@ -40,6 +48,6 @@ export function NoticeBanner({ style }: { style?: StyleProp<ViewStyle> }): React
         action={actions[notice]}
         onDismiss={() => stores.notices.getState().dismissNotice(notice)}
       />
-    </View>
+    </ScrollView>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { panelStyles } from '@/components/ui/GlassPanel';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useSession, useSettings } from '@/hooks/appServices';
 import { useStopTimeLabel } from '@/hooks/useStopTimeLabel';
 import { MIN_TARGET_SIZE, radii, space } from '@/theme';
 
+import { dockStyles } from './dockStyles';
 import { PlayButton } from './PlayButton';
 
 /** Keeps the sound, the stop time and the play button in view on every screen below the Player. */
@@ -18,7 +18,7 @@ export function NowPlayingPill(): ReactElement {
   const stopTimeLabel = useStopTimeLabel();
 
   return (
-    <View style={[panelStyles.surface, styles.pill]}>
+    <View style={[dockStyles.pill, styles.pill]}>
       <View accessible style={styles.text}>
         <ThemedText variant="heading">
           {isInterrupted ? t('player.pausedSound', { colourName }) : colourName}
@@ -34,8 +34,6 @@ export function NowPlayingPill(): ReactElement {
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.x3,
     padding: space.x2,
     paddingLeft: space.x6,

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
+import { DOCK_OVERLAP, dockStyles } from './dockStyles';
 import { NoticeBanner } from './NoticeBanner';
 import { NowPlayingPill } from './NowPlayingPill';
 import { ScreenBackground } from './ScreenBackground';
@@ -36,7 +37,7 @@ export function ScreenScaffold({
         <ScreenHeader title={title} action={headerAction} />
         <NoticeBanner style={styles.notice} />
       </View>
-      <View style={styles.body}>
+      <View style={dockStyles.body}>
         {body === 'scroll' ? (
           <ScrollView
             indicatorStyle="white"
@@ -51,7 +52,7 @@ export function ScreenScaffold({
         )}
         <View style={[columnStyle, styles.snackbar]}>{snackbar}</View>
       </View>
-      <View style={[columnStyle, styles.footer]}>
+      <View style={columnStyle}>
         <NowPlayingPill />
       </View>
     </ScreenBackground>
@@ -59,11 +60,14 @@ export function ScreenScaffold({
 }
 
 /** The spacing of a body's content. A `list` body passes it, with the column style, to its list. */
-export const bodyContentStyle = { flexGrow: 1, gap: space.x3, paddingVertical: space.x1 };
+export const bodyContentStyle = {
+  flexGrow: 1,
+  gap: space.x3,
+  paddingTop: space.x1,
+  paddingBottom: DOCK_OVERLAP + space.x3,
+};
 
 const styles = StyleSheet.create({
-  notice: { paddingTop: space.x1, paddingBottom: space.x2 },
-  body: { flex: 1 },
-  snackbar: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
-  footer: { paddingTop: space.x2 },
+  notice: { marginTop: space.x1, marginBottom: space.x2 },
+  snackbar: { position: 'absolute', bottom: DOCK_OVERLAP + space.x2, pointerEvents: 'box-none' },
 });

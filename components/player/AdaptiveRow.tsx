@@ -9,12 +9,16 @@ import { panelStyles } from '@/components/ui/GlassPanel';
 import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedPressable } from '@/components/ui/ThemedPressable';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useSettings } from '@/hooks/appServices';
 import { radii, space } from '@/theme';
 
 export function AdaptiveRow(): ReactElement {
   const { t } = useTranslation();
   const isOn = useSettings((settings) => settings.adaptiveOn);
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const mode = t(`common.modes.${useSettings((settings) => settings.adaptiveMode)}`);
 
   return (
@@ -23,9 +27,9 @@ export function AdaptiveRow(): ReactElement {
         accessibilityLabel={t('player.adaptive.settings', { mode })}
         accessibilityHint={t('player.openAdaptiveHint')}
         onPress={() => router.navigate('/adaptive')}
-        style={styles.link}
+        style={[styles.link, { paddingVertical: isShortWindow ? space.x2 : space.x3 }]}
       >
-        <ThemedIcon name="pulse-outline" colour={isOn ? 'lift' : 'link'} />
+        {!isLargeText && <ThemedIcon name="pulse-outline" colour={isOn ? 'lift' : 'link'} />}
         <View style={styles.text}>
           <ThemedText variant="heading">{t('adaptive.masking')}</ThemedText>
           <AdaptiveCaption mode={mode} />
@@ -65,7 +69,6 @@ const styles = StyleSheet.create({
     gap: space.x3,
     paddingLeft: space.x5,
     paddingRight: space.x1,
-    paddingVertical: space.x3,
   },
   text: { flex: 1 },
 });

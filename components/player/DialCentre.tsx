@@ -9,7 +9,7 @@ import { colourTokens } from '@/theme';
 import { useDialReading } from './useDialReading';
 
 /** Below this arc size, tracked capitals no longer fit inside the ring. */
-const MIN_SIZE_FOR_CAPITALS = 280;
+const MIN_SIZE_FOR_CAPITALS = 290;
 
 function buildRingPath(size: number, fraction: number): string {
   const radius = getArcInnerRadius(size) - 0.04 * size;

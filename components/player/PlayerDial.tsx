@@ -10,10 +10,11 @@ import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedPressable } from '@/components/ui/ThemedPressable';
 import { useStopTimeLabel } from '@/hooks/useStopTimeLabel';
 import { space } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { DialCentre } from './DialCentre';
 
-const MIN_ARC_SIZE = 190;
+const MIN_ARC_SIZE = 184;
 const MAX_ARC_SIZE = 440;
 
 /** The arc opens downwards and draws nothing below this fraction of its square. The timer chip goes there. */
@@ -24,7 +25,7 @@ export function PlayerDial(): ReactElement {
   const maxSize = Math.min(MAX_ARC_SIZE, useWindowDimensions().width - space.x4);
   const maxHeight = maxSize * DRAWN_HEIGHT_FRACTION;
   const [height, setHeight] = useState(maxHeight);
-  const size = Math.round(height / DRAWN_HEIGHT_FRACTION);
+  const size = Math.round(clamp(height / DRAWN_HEIGHT_FRACTION, MIN_ARC_SIZE, maxSize));
 
   return (
     <View style={styles.dial}>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { dockStyles } from '@/components/layout/dockStyles';
 import { PlayButton } from '@/components/layout/PlayButton';
-import { panelStyles } from '@/components/ui/GlassPanel';
 import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedPressable } from '@/components/ui/ThemedPressable';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -28,7 +28,7 @@ export function SoundPill(): ReactElement {
   const toneSummary = t('player.toneSummary', { toneName: t(`common.tones.${getToneName(tone)}`), tone });
 
   return (
-    <View style={[panelStyles.surface, styles.pill, { borderRadius: buttonSize / 2 + PADDING + 1 }]}>
+    <View style={[dockStyles.pill, styles.pill, { borderRadius: buttonSize / 2 + PADDING + 1 }]}>
       <ThemedPressable
         accessibilityLabel={t('player.openSound', { colourName, toneSummary })}
         accessibilityHint={t('player.openSoundHint')}
@@ -51,7 +51,7 @@ export function SoundPill(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', alignItems: 'center', padding: PADDING },
+  pill: { padding: PADDING },
   link: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.x5 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.x1 },
   title: { flexShrink: 1 },

@@ -6,24 +6,29 @@ import { panelStyles } from '@/components/ui/GlassPanel';
 import { IconButton } from '@/components/ui/IconButton';
 import { ThemedSlider } from '@/components/ui/ThemedSlider';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useVolumeControl } from '@/hooks/useVolumeControl';
 import { radii, space } from '@/theme';
 
+/** A short window omits the heading and the percentage, and gives their height to the dial. */
 export function VolumePanel(): ReactElement {
   const { t } = useTranslation();
   const { percent, setPercent, increaseVolume, decreaseVolume } = useVolumeControl();
+  const isShortWindow = useIsShortWindow();
   const valueText = percent === 0 ? t('common.volume.silent') : t('common.volume.percent', { percent });
 
   return (
     <View style={[panelStyles.surface, styles.panel]}>
-      <View style={styles.header}>
-        <ThemedText variant="label" colour="softText">
-          {t('common.volume.title')}
-        </ThemedText>
-        <ThemedText variant="label" colour="softText">
-          {valueText}
-        </ThemedText>
-      </View>
+      {!isShortWindow && (
+        <View style={styles.header}>
+          <ThemedText variant="label" colour="softText">
+            {t('common.volume.title')}
+          </ThemedText>
+          <ThemedText variant="label" colour="softText">
+            {valueText}
+          </ThemedText>
+        </View>
+      )}
       <View style={styles.controls}>
         <IconButton
           variant="plain"
@@ -55,11 +60,12 @@ export function VolumePanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: space.x3 + 2, paddingBottom: space.x1, borderRadius: radii.large },
+  panel: { paddingVertical: space.x1, borderRadius: radii.large },
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     paddingHorizontal: space.x5,
+    marginTop: space.x2 + 2,
     marginBottom: -space.x1,
   },
   controls: { flexDirection: 'row', paddingHorizontal: space.x2 },

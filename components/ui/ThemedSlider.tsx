@@ -90,6 +90,9 @@ export function ThemedSlider({
         style={[styles.target, style]}
       >
         <View aria-hidden style={styles.graphic}>
+          {/* The two caps extend the track under the thumb's end positions. */}
+          <View style={[styles.cap, styles.startCap, { backgroundColor: colourTokens[fillColours[0]] }]} />
+          <View style={[styles.cap, styles.endCap]} />
           <Slider value={roundedValue} minValue={0} maxValue={maxValue} sliderTrackHeight={TRACK_HEIGHT}>
             <SliderTrack>
               <SliderFilledTrack>
@@ -111,6 +114,14 @@ export function ThemedSlider({
 
 const styles = StyleSheet.create({
   target: { height: MIN_TARGET_SIZE, justifyContent: 'center' },
-  graphic: { marginHorizontal: SLIDER_THUMB_SIZE / 2, pointerEvents: 'none' },
+  graphic: { justifyContent: 'center', paddingHorizontal: SLIDER_THUMB_SIZE / 2, pointerEvents: 'none' },
+  cap: {
+    position: 'absolute',
+    width: SLIDER_THUMB_SIZE,
+    height: TRACK_HEIGHT,
+    borderRadius: TRACK_HEIGHT / 2,
+  },
+  startCap: { left: 0 },
+  endCap: { right: 0, backgroundColor: colourTokens.track },
   thumb: { boxShadow: `0 2px 6px ${colourTokens.thumbShadow}` },
 });

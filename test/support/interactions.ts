@@ -44,5 +44,11 @@ export async function dragSlider(label: string, fraction: number) {
 export async function tapSlider(label: string, fraction: number) {
   await layOutSlider(label);
   const x = SLIDER_THUMB_SIZE / 2 + fraction * TRACK_WIDTH;
-  await actAsync(() => fireGestureHandler(getByGestureTestId(`${label} tap`), [{ x }]));
+  await actAsync(() =>
+    fireGestureHandler(getByGestureTestId(`${label} tap`), [
+      { state: State.BEGAN, x },
+      { state: State.ACTIVE, x },
+      { state: State.END, x },
+    ]),
+  );
 }
