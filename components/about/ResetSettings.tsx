@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { GroupedRow, RowGroup } from '@/components/ui/RowGroup';
@@ -8,6 +9,7 @@ import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useAppServices } from '@/hooks/appServices';
 import { useConfirmation } from '@/hooks/useConfirmation';
+import { space } from '@/theme';
 
 export function ResetSettings(): ReactElement {
   const { t } = useTranslation();
@@ -37,12 +39,20 @@ export function ResetSettings(): ReactElement {
       </RowGroup>
       <ModalSheet isOpen={isSheetOpen} onClose={closeSheet} title={t('about.reset.title')}>
         <ThemedText colour="softText">{t('about.reset.consequence')}</ThemedText>
-        <RowGroup>
-          <GroupedRow icon="bookmark-outline" title={t('about.reset.presetsKept')} />
-        </RowGroup>
+        <View style={styles.reassurance}>
+          <ThemedIcon name="bookmark" size={18} />
+          <ThemedText variant="strong" style={styles.reassuranceText}>
+            {t('about.reset.presetsKept')}
+          </ThemedText>
+        </View>
         <ThemedButton variant="danger" label={t('about.reset.confirm')} onPress={confirmReset} />
         <ThemedButton variant="plain" label={t('common.cancel')} onPress={closeSheet} />
       </ModalSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reassurance: { flexDirection: 'row', alignItems: 'center', gap: space.x2, paddingBottom: space.x2 },
+  reassuranceText: { flexShrink: 1 },
+});

@@ -13,7 +13,7 @@ import { PresetSummary } from './PresetSummary';
 import { usePresetDescription } from './usePresetDescription';
 
 const ACTION_ICONS: Record<PresetAction, IconName> = {
-  rename: 'pencil-outline',
+  rename: 'create-outline',
   update: 'sync-outline',
   delete: 'trash-outline',
 };

@@ -1,6 +1,7 @@
 import { type ReactElement, type Ref, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+import { type FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { bodyContentStyle } from '@/components/layout/ScreenScaffold';
 import { useContentColumnStyle } from '@/components/layout/useContentColumnStyle';
@@ -41,10 +42,12 @@ export function PresetRows({ ref, bottomInset, onAction, onOpenMenu }: PresetRow
   );
 
   return (
-    <FlatList
+    <Animated.FlatList
       ref={ref}
+      testID="preset-list"
       data={newestFirstPresets}
       renderItem={renderRow}
+      itemLayoutAnimation={LinearTransition}
       windowSize={WINDOW_SIZE}
       indicatorStyle="white"
       alwaysBounceVertical={false}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PresetSettings } from '@/types/settings';
 import { getToneName } from '@/utils/toneName';
+import { getVolumePercent } from '@/utils/volumePercent';
 
 interface PresetDescription {
   sound: string;
@@ -17,7 +18,7 @@ export function usePresetDescription(settings: PresetSettings): PresetDescriptio
     colour: t(`common.colours.${settings.colour}`),
     tone: t(`common.tones.${getToneName(settings.tone)}`),
   });
-  const volume = t('common.volume.percent', { percent: Math.round(settings.volume * 100) });
+  const volume = t('common.volume.percent', { percent: getVolumePercent(settings.volume) });
   const adaptive = settings.adaptiveOn
     ? t('presets.summary.adaptiveOn', { maxLiftDb: settings.maxLiftDb })
     : t('presets.summary.adaptiveOff');

@@ -1,8 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { createSimulatedAdapters } from '@/dev/standIns/simulatedAdapters';
 import { connectPersistence } from '@/services/storage/persistence';
 import { createAppStores } from '@/stores/appStores';
+import { flushPromises } from '@/test/support/flushPromises';
 
 export const DOCUMENT_KEY = 'evenhush.document';
 export const BACKUP_KEY = 'evenhush.document.backup';
@@ -13,11 +12,6 @@ interface LaunchOptions {
   unreadableKeys?: string[];
   /** Keys whose writes reject. The returned set of the same name can be changed after launch. */
   unwritableKeys?: string[];
-}
-
-/** Resolves once the in-memory storage has settled every pending call. Runs no clock timer. */
-export async function flushPromises() {
-  await setImmediate();
 }
 
 /** Connects fresh stores to an in-memory storage, and waits for the load and its follow-up write. */

@@ -1,7 +1,8 @@
 import { DEFAULT_SETTINGS } from '@/stores/settingsStore';
 import { buildDocumentText, buildPreset, getNames } from '@/test/fixtures/presets';
+import { flushPromises } from '@/test/support/flushPromises';
 
-import { DOCUMENT_KEY, flushPromises, launchPersistence, launchWithDocument } from './launchPersistence';
+import { DOCUMENT_KEY, launchPersistence, launchWithDocument } from './launchPersistence';
 
 describe('writes', () => {
   it('restores the settings and presets at the next launch', async () => {
