@@ -1,8 +1,10 @@
-import * as nodeConstructors from 'node-web-audio-api';
+import { AnalyserNode, OfflineAudioContext } from 'node-web-audio-api';
 
 import { createWebAudioOutput } from '@/dev/standIns/webAudioOutput';
 import { BLOCK_SAMPLE_COUNT, BLOCK_SECONDS, SAMPLE_RATE_HZ } from '@/types/audioFormat';
 import type { OutputContext } from '@/types/audioOutput';
+
+import { offlineNodeConstructors } from './offlineNodes';
 
 const RENDER_QUANTUM_SAMPLE_COUNT = 128;
 /** The analyser keeps this many of the latest samples: at least one block and one render quantum. */
@@ -29,14 +31,14 @@ function getPauseSampleIndex(blockCount: number): number {
 export function createOfflineOutput(durationSeconds: number): OfflineOutput {
   const blockCount = Math.ceil(durationSeconds / BLOCK_SECONDS);
   const length = getPauseSampleIndex(blockCount) + RENDER_QUANTUM_SAMPLE_COUNT;
-  const offlineContext = new nodeConstructors.OfflineAudioContext(1, length, SAMPLE_RATE_HZ);
-  const analyser = new nodeConstructors.AnalyserNode(offlineContext, { fftSize: ANALYSER_SAMPLE_COUNT });
+  const offlineContext = new OfflineAudioContext(1, length, SAMPLE_RATE_HZ);
+  const analyser = new AnalyserNode(offlineContext, { fftSize: ANALYSER_SAMPLE_COUNT });
   analyser.connect(offlineContext.destination);
   let reportBlockEnded: (() => void) | undefined;
 
   const webOutput = createWebAudioOutput({
     context: offlineContext,
-    nodeConstructors,
+    nodeConstructors: offlineNodeConstructors,
     destination: analyser,
     resume: async () => undefined,
     close: async () => (reportBlockEnded = undefined),

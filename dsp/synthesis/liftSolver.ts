@@ -18,6 +18,8 @@ export const LIFT_FILTERS: readonly BiquadOptions[] = Array.from({ length: 29 },
 /** A peaking filter's response in decibels is nearly proportional to its gain. It is sampled at this gain. */
 const LINEARISATION_GAIN_DB = 6;
 const REGULARISATION = 0.001;
+/** Keeps rounding errors from taking the response above the highest requested lift. */
+const CAP_MARGIN_DB = 1e-9;
 
 export interface LiftSolution {
   /** One gain per element of LIFT_FILTERS. */
@@ -55,8 +57,8 @@ export function createLiftSolver(): (liftDb: Float64Array) => LiftSolution {
     const filterGainsDb = solveCholesky(factor, projectOnto(unitResponses, liftDb));
     const responseDb = new Float64Array(BAND_COUNT);
     unitResponses.forEach((response, index) => addScaledVector(responseDb, response, filterGainsDb[index]));
-    const overshootRatio = getMaximum(responseDb) / getMaximum(liftDb);
     const solution = { filterGainsDb, responseDb };
-    return overshootRatio > 1 ? scaleLiftSolution(solution, 1 / overshootRatio) : solution;
+    const scale = (getMaximum(liftDb) - CAP_MARGIN_DB) / getMaximum(responseDb);
+    return scale < 1 ? scaleLiftSolution(solution, scale) : solution;
   };
 }
