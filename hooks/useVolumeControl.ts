@@ -1,3 +1,4 @@
+import { getVolumePercent } from '@/utils/volumePercent';
 import { getDecreasedVolume, getIncreasedVolume } from '@/utils/volumeSteps';
 
 import { useAppServices, useSettings } from './appServices';
@@ -14,7 +15,7 @@ interface VolumeControl {
 /** The caller renders at each volume change, so it should be a small component. */
 export function useVolumeControl(): VolumeControl {
   const { getState } = useAppServices().stores.settings;
-  const percent = useSettings(({ volume }) => (volume === 0 ? 0 : Math.max(1, Math.round(volume * 100))));
+  const percent = useSettings(({ volume }) => getVolumePercent(volume));
   const { setVolume } = getState();
 
   return {

@@ -34,7 +34,7 @@ export const colourTokens = {
   track: '#82879b',
   filledTrack: '#a3b9ff',
   thumb: '#eef1ff',
-  thumbShadow: 'rgba(0, 0, 0, 0.45)',
+  shadow: 'rgba(0, 0, 0, 0.45)',
 
   noiseBarBase: '#4169e6',
   noiseBarTip: '#9db4ff',

@@ -11,7 +11,7 @@ const MEDIUM: keyof typeof fontSources = 'Manrope_500Medium';
 const BOLD: keyof typeof fontSources = 'Manrope_700Bold';
 
 export const textStyles = {
-  nightClock: { fontFamily: LIGHT, fontSize: 76, lineHeight: 96, fontVariant: ['tabular-nums'] },
+  nightClock: { fontFamily: LIGHT, fontSize: 76, lineHeight: 96 },
   hero: { fontFamily: BOLD, fontSize: 48, lineHeight: 60, letterSpacing: -1, fontVariant: ['tabular-nums'] },
   numeral: { fontFamily: BOLD, fontSize: 36, lineHeight: 46, fontVariant: ['tabular-nums'] },
   headline: { fontFamily: BOLD, fontSize: 26, lineHeight: 34, letterSpacing: -0.3 },

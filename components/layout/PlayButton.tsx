@@ -27,7 +27,7 @@ export function PlayButton({ size }: { size: number }): ReactElement {
       ) : (
         // A triangle looks centred when it is slightly to the right of the centre.
         <View style={!isStopButton && { paddingLeft: size * 0.06 }}>
-          <ThemedIcon name={isStopButton ? 'stop' : 'play'} size={Math.round(size * 0.4)} colour="text" />
+          <ThemedIcon name={isStopButton ? 'stop' : 'play'} size={2 * Math.round(size * 0.2)} colour="text" />
         </View>
       )}
     </ThemedPressable>

@@ -16,5 +16,6 @@ export const dockStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colourTokens.panelBorder,
     backgroundColor: colourTokens.dock,
+    boxShadow: `0 0 16px ${colourTokens.shadow}`,
   },
 });

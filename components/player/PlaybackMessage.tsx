@@ -80,10 +80,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: space.x3,
-    paddingHorizontal: space.x5,
+    paddingLeft: space.x5,
+    paddingRight: space.x2,
   },
   wrappingRow: { flexWrap: 'wrap' },
   message: { flex: 1, paddingVertical: space.x1 },
   wideMessage: { minWidth: '75%' },
-  action: { paddingHorizontal: 0 },
+  action: { paddingLeft: 0 },
 });

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/hooks/appServices';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { clamp } from '@/utils/clamp';
+import { padTwoDigits } from '@/utils/clockTime';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/timeUnits';
 
-export interface DialReading {
+interface DialReading {
   title: string;
   detail: string;
   isCountdown: boolean;
   /** The part of the timer that remains, from 0 to 1. It is 0 if no timer is running. */
   remainingFraction: number;
 }
-
-const padToTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Returns what the centre of the dial shows: the countdown while a timer runs, and otherwise the state. */
 export function useDialReading(): DialReading {
@@ -43,6 +42,6 @@ export function useDialReading(): DialReading {
   if (count < MINUTES_PER_HOUR) {
     return { ...countdown, title: String(count), detail: t('player.countdown.minutes', { count }) };
   }
-  const title = `${Math.floor(count / MINUTES_PER_HOUR)}:${padToTwoDigits(count % MINUTES_PER_HOUR)}`;
+  const title = `${Math.floor(count / MINUTES_PER_HOUR)}:${padTwoDigits(count % MINUTES_PER_HOUR)}`;
   return { ...countdown, title, detail: t('player.countdown.hours') };
 }

@@ -72,7 +72,7 @@ function TileSpectrum({ colour }: { colour: NoiseColour }): ReactElement {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.x4, paddingVertical: space.x3 },
   wideTile: { flexBasis: '100%' },
-  spectrum: { marginTop: space.x1, marginBottom: space.x2 },
-  footer: { flexDirection: 'row', alignItems: 'center', marginRight: -space.x1 },
+  spectrum: { marginTop: space.x1, marginBottom: space.x1 + 2 },
+  footer: { minHeight: 20, flexDirection: 'row', alignItems: 'center', marginRight: -space.x1 },
   description: { flex: 1 },
 });

@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
   },
   startCap: { left: 0 },
   endCap: { right: 0, backgroundColor: colourTokens.track },
-  thumb: { boxShadow: `0 2px 6px ${colourTokens.thumbShadow}` },
+  thumb: { boxShadow: `0 2px 6px ${colourTokens.shadow}` },
 });
