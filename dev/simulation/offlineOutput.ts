@@ -2,7 +2,7 @@ import { AnalyserNode, OfflineAudioContext } from 'node-web-audio-api';
 
 import { createWebAudioOutput } from '@/dev/standIns/webAudioOutput';
 import { BLOCK_SAMPLE_COUNT, BLOCK_SECONDS, SAMPLE_RATE_HZ } from '@/types/audioFormat';
-import type { OutputContext } from '@/types/audioOutput';
+import type { OutputContext, SampleQueue } from '@/types/audioOutput';
 
 import { offlineNodeConstructors } from './offlineNodes';
 
@@ -11,8 +11,10 @@ const RENDER_QUANTUM_SAMPLE_COUNT = 128;
 const ANALYSER_SAMPLE_COUNT = 16_384;
 /** node-web-audio-api 1.0.9 registers suspensions asynchronously, and panics if rendering starts first. */
 const SUSPENSION_REGISTRATION_MS = 50;
+/** Rendering pauses a little after a block's end, when the next block must already be playing. */
+const SCHEDULED_BLOCK_COUNT = 2;
 
-export type BlockCallback = (samples: Float32Array, endSeconds: number) => void | Promise<void>;
+type BlockCallback = (samples: Float32Array, endSeconds: number) => void | Promise<void>;
 
 export interface OfflineOutput {
   context: OutputContext;
@@ -44,20 +46,25 @@ export function createOfflineOutput(durationSeconds: number): OfflineOutput {
     close: async () => (reportBlockEnded = undefined),
   });
 
-  const context: OutputContext = {
-    ...webOutput,
-    createSampleQueue(onBlockEnded) {
-      // The library's `ended` events are not synchronised with the suspensions, so `render` replaces them.
-      const queue = webOutput.createSampleQueue(() => undefined);
-      return {
-        ...queue,
-        start() {
-          reportBlockEnded = onBlockEnded;
-          queue.start();
-        },
-      };
-    },
-  };
+  function createSampleQueue(onBlockEnded: () => void): SampleQueue {
+    // The library's `ended` events are not synchronised with the suspensions, so `render` replaces them.
+    const queue = webOutput.createSampleQueue(() => undefined);
+    // A scheduled source costs time in every render quantum, so blocks wait here until they are almost due.
+    const waitingBlocks: Float32Array<ArrayBuffer>[] = [];
+    const scheduleBlocks = (count: number): void => waitingBlocks.splice(0, count).forEach(queue.enqueue);
+    return {
+      node: queue.node,
+      enqueue: (samples) => waitingBlocks.push(samples.slice()),
+      start() {
+        scheduleBlocks(SCHEDULED_BLOCK_COUNT);
+        queue.start();
+        reportBlockEnded = () => {
+          scheduleBlocks(1);
+          onBlockEnded();
+        };
+      },
+    };
+  }
 
   async function render(onBlock: BlockCallback): Promise<void> {
     const suspensions = Array.from({ length: blockCount }, (_, blockIndex) =>
@@ -85,5 +92,5 @@ export function createOfflineOutput(durationSeconds: number): OfflineOutput {
     await rendering;
   }
 
-  return { context, render };
+  return { context: { ...webOutput, createSampleQueue }, render };
 }
