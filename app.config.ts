@@ -49,7 +49,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a debugging screen that a deep link could open.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 190, backgroundColor: BACKGROUND_COLOUR },
