@@ -42,18 +42,7 @@ export function HoldButton({ icon, accessibilityLabel, onActivate }: HoldButtonP
   }
 
   return (
-    <ThemedPressable
-      accessibilityLabel={accessibilityLabel}
-      delayLongPress={HOLD_DURATION_MS}
-      onPressIn={() => progress.set(withTiming(1, HOLD_TIMING))}
-      onPressOut={() => progress.set(withTiming(0))}
-      onLongPress={completeHold}
-      // TalkBack's double tap performs `activate`; in React Native 0.86, VoiceOver's calls `onAccessibilityTap`.
-      accessibilityActions={[{ name: 'activate', label: accessibilityLabel }]}
-      onAccessibilityAction={onActivate}
-      onAccessibilityTap={onActivate}
-      style={styles.button}
-    >
+    <View>
       <View aria-hidden style={styles.ring}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...RING} stroke={colourTokens.nightBorder} strokeWidth={1} />
@@ -66,13 +55,26 @@ export function HoldButton({ icon, accessibilityLabel, onActivate }: HoldButtonP
           />
         </Svg>
       </View>
-      <ThemedIcon name={icon} size={26} colour="nightText" />
-    </ThemedPressable>
+      <ThemedPressable
+        accessibilityLabel={accessibilityLabel}
+        delayLongPress={HOLD_DURATION_MS}
+        onPressIn={() => progress.set(withTiming(1, HOLD_TIMING))}
+        onPressOut={() => progress.set(withTiming(0))}
+        onLongPress={completeHold}
+        // TalkBack's double tap performs `activate`; in React Native 0.86, VoiceOver's calls `onAccessibilityTap`.
+        accessibilityActions={[{ name: 'activate', label: accessibilityLabel }]}
+        onAccessibilityAction={onActivate}
+        onAccessibilityTap={onActivate}
+        style={styles.button}
+      >
+        <ThemedIcon name={icon} size={26} colour="nightText" />
+      </ThemedPressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   button: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   // An SVG circle starts at 3 o'clock.
-  ring: { position: 'absolute', pointerEvents: 'none', transform: [{ rotate: '-90deg' }] },
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -6,11 +6,11 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { BAND_COUNT, getBandPosition, HIGHEST_FREQUENCY_HZ, LOWEST_FREQUENCY_HZ } from '@/dsp/bands';
 import { colourTokens } from '@/theme';
 
-const TICK_FREQUENCIES_HZ = [150, 400, 1000, 3000];
+const TICK_FREQUENCIES_HZ = [200, 800, 3000];
 const TICK_LABEL_WIDTH = 64;
 
 /** Larger labels would overlap. They are not read aloud, and the caption says where the lift is. */
-const MAX_LABEL_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 function getLeftOffset(frequencyHz: number): DimensionValue {
   return `${(100 * getBandPosition(frequencyHz)) / BAND_COUNT}%`;

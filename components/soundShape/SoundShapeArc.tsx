@@ -9,17 +9,19 @@ import { createArcLayout, UNITS_PER_PIXEL } from './barLayout';
 import { SoundShapeImage } from './SoundShapeImage';
 import { SoundShapeLayers } from './SoundShapeLayers';
 
+/** Gradient offsets, as fractions of the outer radius. */
+const BASE_OFFSET = 2 * getArcInnerRadius(1);
+const PEAK_OFFSET = BASE_OFFSET + NOISE_PEAK_HEIGHT * (1 - BASE_OFFSET);
+
 /** The compact Sound Shape, in a square of side `size`. */
 export const SoundShapeArc = memo(function SoundShapeArc({ size }: { size: number }): ReactElement {
   const layout = useMemo(() => createArcLayout(size), [size]);
   const radius = (size / 2) * UNITS_PER_PIXEL;
-  const baseOffset = getArcInnerRadius(size) / (size / 2);
-  const peakOffset = baseOffset + NOISE_PEAK_HEIGHT * (1 - baseOffset);
 
   const renderNoiseGradient = (id: string): ReactElement => (
     <RadialGradient id={id} gradientUnits="userSpaceOnUse" cx={radius} cy={radius} r={radius}>
-      <Stop offset={baseOffset} stopColor={colourTokens.noiseBarBase} />
-      <Stop offset={peakOffset} stopColor={colourTokens.noiseBarTip} />
+      <Stop offset={BASE_OFFSET} stopColor={colourTokens.noiseBarBase} />
+      <Stop offset={PEAK_OFFSET} stopColor={colourTokens.noiseBarTip} />
     </RadialGradient>
   );
 

@@ -22,7 +22,7 @@ export function SoundShapeCaption(): ReactElement {
   const variant = useWindowDimensions().width >= MIN_HEADLINE_WINDOW_WIDTH ? 'headline' : 'title';
 
   return (
-    <View accessible style={styles.caption}>
+    <View accessible testID="sound-shape-caption" style={styles.caption}>
       <ThemedText variant="label" colour="softText">
         {isListening
           ? t('soundShape.listening', { mode: t(`common.modes.${adaptiveMode}`) })
@@ -43,5 +43,5 @@ export function SoundShapeCaption(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: { gap: space.x1 },
+  caption: { paddingTop: space.x1 },
 });

@@ -28,8 +28,8 @@ export const SoundShapeChart = memo(function SoundShapeChart({
 
   const renderNoiseGradient = (id: string): ReactElement => (
     <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} y1={baseY} x2={0} y2={peakY}>
-      <Stop offset={0} stopColor={colourTokens.noiseBarBase} stopOpacity={0.45} />
-      <Stop offset={0.55} stopColor={colourTokens.noiseBarBase} />
+      <Stop offset={0} stopColor={colourTokens.noiseBarBase} stopOpacity={0.65} />
+      <Stop offset={0.4} stopColor={colourTokens.noiseBarBase} />
       <Stop offset={1} stopColor={colourTokens.noiseBarTip} />
     </LinearGradient>
   );

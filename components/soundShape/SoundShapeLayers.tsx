@@ -14,7 +14,7 @@ import { ChangePath, NoisePath, RoomPath } from './overlayPaths';
 
 const ALL_OVERLAYS: OverlayVisibility = { room: true, noise: true, change: true };
 const ZERO_HEIGHTS: BarHeights = new Array<number>(BAND_COUNT).fill(0);
-const STOPPED_OPACITY = 0.42;
+const STOPPED_OPACITY = 0.55;
 
 interface FramePathsProps {
   layout: BarLayout;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { ThemedIcon, type IconName } from '@/components/ui/ThemedIcon';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useSettings } from '@/hooks/appServices';
 import { colourTokens, radii, space } from '@/theme';
 
@@ -30,12 +31,16 @@ export function SoundShapePanel(): ReactElement {
   const { t } = useTranslation();
   const overlays = useSettings((settings) => settings.showOverlays);
   const isListening = useIsListening();
+  const isLargeText = useIsLargeText();
   const [plotHeight, setPlotHeight] = useState(MIN_PLOT_HEIGHT);
   const isEmpty = !overlays.noise && !(isListening && (overlays.room || overlays.change));
 
   return (
     <GlassPanel style={styles.panel}>
-      <View style={styles.plot} onLayout={(event) => setPlotHeight(event.nativeEvent.layout.height)}>
+      <View
+        style={[styles.plot, isLargeText && styles.tallPlot, isEmpty && styles.emptyPlot]}
+        onLayout={(event) => setPlotHeight(event.nativeEvent.layout.height)}
+      >
         <FrequencyGrid />
         <View style={StyleSheet.absoluteFill}>
           <SoundShapeChart height={plotHeight} overlays={overlays} />
@@ -57,6 +62,8 @@ const styles = StyleSheet.create({
     gap: space.x2,
     paddingTop: space.x2,
   },
+  tallPlot: { minHeight: 240 },
+  emptyPlot: { justifyContent: 'center' },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.x4,
     paddingVertical: space.x2,
     borderRadius: radii.medium,
-    backgroundColor: colourTokens.inset,
+    backgroundColor: colourTokens.sheet,
   },
   noteText: { flexShrink: 1 },
 });

@@ -17,12 +17,15 @@ interface SpectrumThumbnailProps {
   barCount: number;
 }
 
-/** Each bar takes the maximum of its bands, which keeps Fan's narrow resonance. */
+/**
+ * Each bar takes the maximum of its bands, which keeps Fan's narrow resonance. Squaring steepens the slopes, so
+ * that the colours are distinct at this size.
+ */
 function getThumbnailHeights(bandHeights: BarHeights, barCount: number): BarHeights {
   const getFirstBand = (barIndex: number): number => Math.floor((barIndex * BAND_COUNT) / barCount);
   return Array.from({ length: barCount }, (_, barIndex) => {
     const heights = bandHeights.slice(getFirstBand(barIndex), getFirstBand(barIndex + 1));
-    return Math.max(...heights) / NOISE_PEAK_HEIGHT;
+    return (Math.max(...heights) / NOISE_PEAK_HEIGHT) ** 2;
   });
 }
 

@@ -27,10 +27,12 @@ function convertToUnits({ x, y }: Point): Point {
 
 function createLayout(width: number, height: number, barWidthPx: number, axesPx: BarAxis[]): BarLayout {
   const [{ start, end }] = axesPx;
+  // At least 1, because a canvas has size 0 until it is measured, and a path with NaN does not parse.
+  const barLengthPx = Math.max(1, Math.hypot(end.x - start.x, end.y - start.y));
   return {
     canvas: { width, height, viewBox: `0 0 ${width * UNITS_PER_PIXEL} ${height * UNITS_PER_PIXEL}` },
     barWidth: barWidthPx * UNITS_PER_PIXEL,
-    barAspectRatio: barWidthPx / Math.hypot(end.x - start.x, end.y - start.y),
+    barAspectRatio: barWidthPx / barLengthPx,
     axes: axesPx.map((axis) => ({ start: convertToUnits(axis.start), end: convertToUnits(axis.end) })),
   };
 }

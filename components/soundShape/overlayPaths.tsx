@@ -49,16 +49,26 @@ export function ChangePath(props: OverlayPathProps & { baseHeights: BarHeights }
   );
 }
 
+/** A dark border keeps the white line visible where it crosses the pale tips. */
 export function RoomPath({ layout, heights }: OverlayPathProps): ReactElement {
   const outlineHeights = useGlidingHeights(heights);
   const animatedProps = useAnimatedProps(() => ({ d: buildOutlinePath(layout, outlineHeights.get()) }));
   return (
-    <AnimatedPath
-      testID="sound-shape-room"
-      animatedProps={animatedProps}
-      stroke={colourTokens.roomOutline}
-      strokeWidth={1.75 * UNITS_PER_PIXEL}
-      {...ROUND_STROKE}
-    />
+    <>
+      <AnimatedPath
+        animatedProps={animatedProps}
+        stroke={colourTokens.canvas}
+        strokeOpacity={0.5}
+        strokeWidth={5 * UNITS_PER_PIXEL}
+        {...ROUND_STROKE}
+      />
+      <AnimatedPath
+        testID="sound-shape-room"
+        animatedProps={animatedProps}
+        stroke={colourTokens.roomOutline}
+        strokeWidth={1.75 * UNITS_PER_PIXEL}
+        {...ROUND_STROKE}
+      />
+    </>
   );
 }

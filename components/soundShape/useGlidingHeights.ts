@@ -24,14 +24,12 @@ const MIN_VISIBLE_CHANGE = 0.001;
  * system's reduced motion setting on, `withTiming` finishes at once.
  */
 export function useGlidingHeights(targetHeights: BarHeights): DerivedValue<BarHeights> {
-  const glide = useSharedValue({ from: targetHeights, to: targetHeights });
-  const progress = useSharedValue(1);
-  const steppedProgress = useDerivedValue(
-    () => Math.floor(progress.get() * GLIDE_STEP_COUNT) / GLIDE_STEP_COUNT,
-  );
+  const glide = useSharedValue({ from: targetHeights, to: targetHeights, firstStep: 0 });
+  const elapsedSteps = useSharedValue(0);
+  const step = useDerivedValue(() => Math.floor(elapsedSteps.get()));
   const heights = useDerivedValue<BarHeights>(() => {
-    const { from, to } = glide.get();
-    const fraction = steppedProgress.get();
+    const { from, to, firstStep } = glide.get();
+    const fraction = (step.get() - firstStep) / GLIDE_STEP_COUNT;
     return to.map((height, index) => from[index] + (height - from[index]) * fraction);
   });
 
@@ -40,11 +38,13 @@ export function useGlidingHeights(targetHeights: BarHeights): DerivedValue<BarHe
       'worklet';
       const { to } = glide.get();
       if (targetHeights.every((height, index) => Math.abs(height - to[index]) < MIN_VISIBLE_CHANGE)) return;
-      glide.set({ from: heights.get(), to: targetHeights });
-      progress.set(0);
-      progress.set(withTiming(1, { duration: GLIDE_DURATION_MS, easing: Easing.linear }));
+      const firstStep = step.get();
+      glide.set({ from: heights.get(), to: targetHeights, firstStep });
+      elapsedSteps.set(
+        withTiming(firstStep + GLIDE_STEP_COUNT, { duration: GLIDE_DURATION_MS, easing: Easing.linear }),
+      );
     });
-  }, [glide, heights, progress, targetHeights]);
+  }, [elapsedSteps, glide, heights, step, targetHeights]);
 
   return heights;
 }

@@ -72,6 +72,6 @@ export function ArrowStepper({
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 72, alignItems: 'center', justifyContent: 'space-between' },
+  column: { minWidth: 60, alignItems: 'center', justifyContent: 'space-between' },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: space.x1 },
 });

@@ -5,21 +5,21 @@ import { StyleSheet } from 'react-native';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useSession, useSystemStatus } from '@/hooks/appServices';
+import { useSession } from '@/hooks/appServices';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useStopTime } from '@/hooks/useStopTime';
 import { useStopTimeLabel } from '@/hooks/useStopTimeLabel';
 import { radii, space } from '@/theme';
-import { formatClockTime } from '@/utils/clockTime';
 import { MS_PER_MINUTE } from '@/utils/timeUnits';
 
+import { LargeClockTime } from './LargeClockTime';
 import { getRemainingMinutes } from './remainingMinutes';
 import { useDurationFormatter, type DurationStyle } from './useDurationFormatter';
 
 export function TimerSummary(): ReactElement {
   const { t } = useTranslation();
   const formatDuration = useDurationFormatter();
-  const is24HourClock = useSystemStatus((status) => status.is24HourClock);
   const isFading = useSession((session) => session.isTimerFading);
   const { stopAt, isRunning } = useStopTime();
   const now = useCurrentTime(
@@ -27,7 +27,7 @@ export function TimerSummary(): ReactElement {
     isRunning && stopAt !== null ? stopAt : 0,
   );
   const stopTimeLabel = useStopTimeLabel();
-  useAnnouncement(stopTimeLabel);
+  useAnnouncement(useIsScreenVisible() ? stopTimeLabel : undefined);
 
   function getDetail(style: DurationStyle): string {
     if (stopAt === null) return t('timer.details.off');
@@ -41,9 +41,11 @@ export function TimerSummary(): ReactElement {
       <ThemedText variant="label" colour="softText">
         {t(stopAt === null ? 'timer.offLabel' : 'timer.stopsAt')}
       </ThemedText>
-      <ThemedText variant="hero">
-        {stopAt === null ? t('timer.off') : formatClockTime(stopAt, is24HourClock)}
-      </ThemedText>
+      {stopAt === null ? (
+        <ThemedText variant="hero">{t('timer.off')}</ThemedText>
+      ) : (
+        <LargeClockTime timestamp={stopAt} variant="hero" />
+      )}
       <ThemedText variant="footnote" colour="softText" isCentred>
         {getDetail('short')}
       </ThemedText>

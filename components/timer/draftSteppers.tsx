@@ -90,7 +90,8 @@ export function ClockTimeSteppers({ draft: { clockTime }, onStep }: DraftStepper
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center' },
-  durationRow: { gap: space.x6 },
+  // The arrows' targets are mostly blank, so they take the place of the panel's gaps.
+  row: { flexDirection: 'row', justifyContent: 'center', marginVertical: -space.x2 },
+  durationRow: { gap: space.x8 },
   separator: { alignSelf: 'center' },
 });
