@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import notices from '@/assets/licences.json';
+import { bodyContentStyle } from '@/components/layout/ScreenScaffold';
 import { useContentColumnStyle } from '@/components/layout/useContentColumnStyle';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { space } from '@/theme';
@@ -25,7 +26,7 @@ export function LicenceList(): ReactElement {
         />
       )}
       indicatorStyle="white"
-      contentContainerStyle={columnStyle}
+      contentContainerStyle={[columnStyle, styles.content]}
       ListHeaderComponent={
         <ThemedText colour="softText" style={styles.introduction}>
           {t('about.licences.introduction')}
@@ -35,4 +36,7 @@ export function LicenceList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { paddingTop: space.x1, paddingBottom: space.x4 } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: bodyContentStyle.paddingBottom },
+  introduction: { paddingTop: space.x1, paddingBottom: space.x4 },
+});

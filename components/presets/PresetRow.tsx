@@ -6,6 +6,7 @@ import { panelStyles } from '@/components/ui/GlassPanel';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
 import { ThemedPressable } from '@/components/ui/ThemedPressable';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useAppServices, useSettings } from '@/hooks/appServices';
 import { space } from '@/theme';
 import type { Preset } from '@/types/settings';
@@ -32,6 +33,7 @@ export const PresetRow = memo(function PresetRow({
   const { adaptive } = useAppServices();
   const isCurrent = useSettings((settings) => hasSamePresetSettings(settings, preset));
   const description = usePresetDescription(preset);
+  const isShortWindow = useIsShortWindow();
   const actions = getAvailableActions(isCurrent);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -57,7 +59,12 @@ export const PresetRow = memo(function PresetRow({
           onLongPress={handleLongPress}
           style={styles.summary}
         >
-          <PresetSummary settings={preset} name={preset.name} isCurrent={isCurrent} tileSize={68} />
+          <PresetSummary
+            settings={preset}
+            name={preset.name}
+            isCurrent={isCurrent}
+            tileSize={isShortWindow ? 48 : 68}
+          />
         </ThemedPressable>
         <IconButton
           icon="ellipsis-vertical"
@@ -66,6 +73,7 @@ export const PresetRow = memo(function PresetRow({
           colour="softText"
           accessibilityLabel={t('presets.row.menu', { name: preset.name })}
           onPress={() => onOpenMenu(preset)}
+          style={styles.menuButton}
         />
       </View>
     </SwipeToDelete>
@@ -75,4 +83,6 @@ export const PresetRow = memo(function PresetRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', overflow: 'hidden' },
   summary: { flex: 1, paddingVertical: space.x3, paddingLeft: space.x3 },
+  // The text may extend into the blank edge of the button's target.
+  menuButton: { marginLeft: -space.x2 },
 });

@@ -51,7 +51,12 @@ export function PresetRows({ ref, bottomInset, onAction, onOpenMenu }: PresetRow
       windowSize={WINDOW_SIZE}
       indicatorStyle="white"
       alwaysBounceVertical={false}
-      contentContainerStyle={[columnStyle, bodyContentStyle, styles.content, { paddingBottom: bottomInset }]}
+      contentContainerStyle={[
+        columnStyle,
+        bodyContentStyle,
+        styles.content,
+        { paddingBottom: bodyContentStyle.paddingBottom + bottomInset },
+      ]}
       ListEmptyComponent={EmptyPresets}
       ListFooterComponent={
         presets.length > 0 ? (

@@ -17,23 +17,34 @@ interface PresetSummaryProps {
   isCurrent?: boolean;
 }
 
-/** A preset's picture beside its name and settings. */
+/** A preset's picture beside its name and settings. Large text takes the picture's space. */
 export function PresetSummary({ settings, tileSize, name, isCurrent }: PresetSummaryProps): ReactElement {
   const { sound, volume, adaptive } = usePresetDescription(settings);
   const isLargeText = useIsLargeText();
 
+  const checkmark = isCurrent && (
+    <View style={[styles.checkmark, !isLargeText && styles.checkmarkOnTile]}>
+      <ThemedIcon name="checkmark" size={15} colour="canvas" />
+    </View>
+  );
+
   return (
-    <View style={[styles.summary, isLargeText && styles.stackedSummary]}>
-      <View>
-        <SoundTile colour={settings.colour} tone={settings.tone} size={tileSize} />
-        {isCurrent && (
-          <View style={styles.checkmark}>
-            <ThemedIcon name="checkmark" size={15} colour="canvas" />
+    <View style={styles.summary}>
+      {!isLargeText && (
+        <View>
+          <SoundTile colour={settings.colour} tone={settings.tone} size={tileSize} />
+          {checkmark}
+        </View>
+      )}
+      <View style={styles.text}>
+        {name !== undefined && (
+          <View style={styles.nameLine}>
+            {isLargeText && checkmark}
+            <ThemedText variant="heading" style={styles.name}>
+              {name}
+            </ThemedText>
           </View>
         )}
-      </View>
-      <View style={styles.text}>
-        {name !== undefined && <ThemedText variant="heading">{name}</ThemedText>}
         <View style={styles.soundLine}>
           <ThemedText variant="footnote" colour="softText">
             {sound}
@@ -55,12 +66,7 @@ export function PresetSummary({ settings, tileSize, name, isCurrent }: PresetSum
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.x3 },
-  stackedSummary: { flexDirection: 'column', alignItems: 'flex-start' },
-  // On the tile, so that marking a row does not reflow its text.
   checkmark: {
-    position: 'absolute',
-    top: -space.x1,
-    right: -space.x1,
     width: 22,
     height: 22,
     alignItems: 'center',
@@ -68,7 +74,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colourTokens.text,
   },
-  text: { flexShrink: 1, maxWidth: '100%', alignItems: 'flex-start' },
-  soundLine: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.x2 },
+  // Marking a row then does not reflow its text.
+  checkmarkOnTile: { position: 'absolute', top: -6, right: -6 },
+  text: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.x2 },
+  name: { flexShrink: 1 },
+  soundLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.x2 },
   volume: { flexDirection: 'row', alignItems: 'center', gap: space.x1 },
 });

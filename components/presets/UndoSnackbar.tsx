@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: space.x1,
     backgroundColor: colourTokens.raised,
-    boxShadow: `0 0 24px ${colourTokens.thumbShadow}`,
+    boxShadow: `0 4px 20px 8px ${colourTokens.canvas}`,
   },
   message: { flexGrow: 1, flexBasis: 0, paddingLeft: space.x4, paddingVertical: space.x1 },
   fullWidth: { flexBasis: '100%' },

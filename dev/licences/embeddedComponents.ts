@@ -13,10 +13,12 @@ export interface ComponentNotice extends LicenceParts {
 const AUDIO_LIBRARIES = 'node_modules/react-native-audio-api/common/cpp/audioapi/libs';
 const META_COPYRIGHT = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
 
-/** Native libraries and artwork that the npm packages contain or link, and that have no package of their own. */
+/** Libraries and artwork that the npm packages contain or link, and that have no package of their own. */
 const STANDARD_COMPONENTS: [name: string, licence: string, copyright: string][] = [
   ['AndroidX, Material Components and Oboe', 'Apache-2.0', 'Copyright The Android Open Source Project'],
+  ['Apache Commons Codec and IO', 'Apache-2.0', 'Copyright The Apache Software Foundation'],
   ['Boost', 'BSL-1.0', ''],
+  ['Brotli', 'MIT', 'Copyright (c) the Brotli Authors'],
   ['concurrentqueue', 'BSD-2-Clause', 'Copyright (c) 2013-2020, Cameron Desrochers'],
   ['double-conversion', 'BSD-3-Clause', 'Copyright the V8 project authors'],
   ['fast_float', 'MIT', 'Copyright (c) The fast_float authors'],
@@ -27,8 +29,10 @@ const STANDARD_COMPONENTS: [name: string, licence: string, copyright: string][] 
   ['Ionicons', 'MIT', 'Copyright (c) Ionic (Drifty Co.)'],
   ['Kotlin and kotlinx', 'Apache-2.0', 'Copyright JetBrains s.r.o. and Kotlin contributors'],
   ['miniaudio', 'MIT-0', 'Copyright 2023 David Reid'],
-  ['OkHttp and Okio', 'Apache-2.0', 'Copyright Square, Inc.'],
+  ['OkHttp, Okio and zstd-kmp', 'Apache-2.0', 'Copyright Square, Inc.'],
   ['r8brain-free-src', 'MIT', 'Copyright (c) 2013-2025 Aleksey Vaneev'],
+  ['Zstandard', 'BSD-3-Clause', META_COPYRIGHT],
+  ['React Navigation', 'MIT', 'Copyright (c) 2017 React Navigation Contributors'],
   [
     'WebKit and Chromium audio code',
     'BSD-3-Clause',

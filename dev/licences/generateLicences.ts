@@ -11,7 +11,7 @@ const LICENCE_FILE_NAME = /^licen[cs]e(\.\w+)?$/i;
 
 interface PackageManifest {
   name: string;
-  license: string;
+  license?: string;
   author?: string | { name: string };
 }
 
@@ -19,15 +19,26 @@ function readLicenceFile(file: string): LicenceParts {
   return splitLicenceText(readFileSync(file, 'utf8'));
 }
 
+/** Adds what these packages omit and the LICENSE file of their repository states. */
+function completeManifest(manifest: PackageManifest): PackageManifest {
+  if (/^@gluestack-/.test(manifest.name)) return { license: 'MIT', ...manifest, author: '2020 GeekyAnts' };
+  if (/^(@react-native\/|metro-)/.test(manifest.name)) {
+    return { ...manifest, author: 'Meta Platforms, Inc. and affiliates.' };
+  }
+  return manifest;
+}
+
 /** Uses the standard text of the declared licence for a package that has no licence file. */
 function readPackageNotice(directory: string): ComponentNotice {
   const manifest: PackageManifest = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
-  const { name, license: licence, author } = manifest;
+  const { name, license: licence, author } = completeManifest(manifest);
+  if (!licence) throw new Error(`${directory}/package.json declares no licence`);
   const fileName = readdirSync(directory).find((entry) => LICENCE_FILE_NAME.test(entry));
   if (fileName) return { name, licence, ...readLicenceFile(path.join(directory, fileName)) };
 
-  const authorName = typeof author === 'object' ? author.name : author;
-  const copyright = `Copyright (c) ${authorName || `the ${name} authors`}`;
+  // A string has the form "name <email> (url)".
+  const authorName = typeof author === 'object' ? author.name : author?.replace(/ [<(].*/, '');
+  const copyright = authorName ? `Copyright (c) ${authorName}` : '';
   return { name, licence, copyright, text: getStandardText(licence) };
 }
 

@@ -5,7 +5,7 @@ export interface LicenceParts {
 }
 
 /** A wrapped line of the terms can also start with "copyright", but no year or symbol follows it. */
-const COPYRIGHT_LINE = /^\W*copyright:? (\(c\)|©|\d{4}).*$/gim;
+const COPYRIGHT_LINE = /^\W*copyright:? (\(c\)|©|\d{4}|<year>).*$/gim;
 const MIT_TITLE_LINE = /^\W*(the )?mit licen[cs]e( \(mit\))?\W*$/gim;
 /** Apache-2.0 ends with instructions for authors, which are not part of its terms. */
 const APACHE_APPENDIX = /APPENDIX: How to apply[^]*/;
