@@ -19,6 +19,8 @@ export interface BarLayout {
   /** The width of a bar as a fraction of its full length. */
   barAspectRatio: number;
   axes: BarAxis[];
+  /** The room outline is left out below this height. */
+  minOutlineHeight: number;
 }
 
 function convertToUnits({ x, y }: Point): Point {
@@ -33,6 +35,7 @@ function createLayout(width: number, height: number, barWidthPx: number, axesPx:
     canvas: { width, height, viewBox: `0 0 ${width * UNITS_PER_PIXEL} ${height * UNITS_PER_PIXEL}` },
     barWidth: barWidthPx * UNITS_PER_PIXEL,
     barAspectRatio: barWidthPx / barLengthPx,
+    minOutlineHeight: 0,
     axes: axesPx.map((axis) => ({ start: convertToUnits(axis.start), end: convertToUnits(axis.end) })),
   };
 }
@@ -47,13 +50,14 @@ export function createArcLayout(size: number): BarLayout {
       end: getArcPoint(size, size / 2 - barWidth, fraction),
     };
   });
-  return createLayout(size, size, barWidth, axes);
+  // The outline of a silent room would be a second ring around the countdown.
+  return { ...createLayout(size, size, barWidth, axes), minOutlineHeight: 0.08 };
 }
 
 /** Lays out upright bars from left to right, leaving room for their round caps. */
 export function createLinearLayout(width: number, height: number, barCount: number): BarLayout {
   const barPitch = width / barCount;
-  const barWidth = 0.62 * barPitch;
+  const barWidth = 0.66 * barPitch;
   const axes = Array.from({ length: barCount }, (_, barIndex) => {
     const x = (barIndex + 0.5) * barPitch;
     return { start: { x, y: height - barWidth / 2 }, end: { x, y: barWidth / 2 } };

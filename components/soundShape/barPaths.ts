@@ -34,8 +34,14 @@ export function buildTipPath(layout: BarLayout, baseHeights: BarHeights, tipHeig
   return path;
 }
 
-/** Returns a polyline through the given height of each of the first `heights.length` bars. */
-export function buildOutlinePath({ axes }: BarLayout, heights: BarHeights): string {
+/** Returns a polyline across the first `heights.length` bars, with a gap wherever it is too low to draw. */
+export function buildOutlinePath({ axes, minOutlineHeight }: BarLayout, heights: BarHeights): string {
   'worklet';
-  return `M${heights.map((height, index) => formatPoint(axes[index], height)).join('L')}`;
+  let path = '';
+  heights.forEach((height, index) => {
+    if (height < minOutlineHeight) return;
+    const isContinued = index > 0 && heights[index - 1] >= minOutlineHeight;
+    path += `${isContinued ? 'L' : 'M'}${formatPoint(axes[index], height)}`;
+  });
+  return path;
 }

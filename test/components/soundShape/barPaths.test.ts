@@ -1,5 +1,5 @@
 import { createArcLayout, createLinearLayout } from '@/components/soundShape/barLayout';
-import { buildBarPath, buildTipPath } from '@/components/soundShape/barPaths';
+import { buildBarPath, buildOutlinePath, buildTipPath } from '@/components/soundShape/barPaths';
 import { BAND_COUNT } from '@/dsp/bands';
 
 const HALF_HEIGHTS = new Array(BAND_COUNT).fill(0.5);
@@ -18,6 +18,18 @@ it('ends a tip at the sum of the two heights', () => {
   };
 
   expect(buildTipPath(layout, [0.5], [0.25])).toMatch(/L5 250$/);
+});
+
+it('leaves a gap in the outline on the arc where the room is silent', () => {
+  const path = buildOutlinePath(createArcLayout(100), [0.5, 0.5, 0, 0, 0.5, 0.5]);
+
+  expect(path.match(/[ML]/g)).toEqual(['M', 'L', 'M', 'L']);
+});
+
+it('draws a silent room along the baseline of the chart', () => {
+  const path = buildOutlinePath(createLinearLayout(100, 100, 3), [0, 0, 0]);
+
+  expect(path.match(/[ML]/g)).toEqual(['M', 'L', 'L']);
 });
 
 it.each([
