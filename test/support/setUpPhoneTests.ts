@@ -4,6 +4,12 @@ import '@/i18n';
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./fakeBottomSheet'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// The native module mock of jest-expo 57.0.6 lacks the function that this one calls.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+
 // expo-router's testing library installs this mock, which lacks `useReducedMotion` in Reanimated 4.5.1.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
