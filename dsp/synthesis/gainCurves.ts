@@ -58,7 +58,7 @@ export function getTimerFadeCurve(
   );
 }
 
-/** Rises at 6 dB per second. A fall takes DECLICK_SECONDS. */
+/** Rises at 6 dB per second. */
 export function getGradualCurve(startGain: number, endGain: number): CurvePoint[] {
   const riseDb = convertAmplitudeToDb(endGain) - Math.max(RISE_FLOOR_DB, convertAmplitudeToDb(startGain));
   const durationSeconds = Math.max(DECLICK_SECONDS, riseDb / RISE_DB_PER_SECOND);

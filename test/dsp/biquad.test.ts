@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BiquadFilterNode, OfflineAudioContext } from 'node-web-audio-api';
 
 import { applyBiquadPowerResponse, createResponseGrid } from '@/dsp/biquad';

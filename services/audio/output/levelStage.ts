@@ -34,6 +34,7 @@ export function createLevelStage(context: OutputContext, initialVolumeGain: numb
   const limiter = context.createWaveShaper({ ...MONO, curve: createLimiterCurve() });
   connectInSeries([volume.node, probe.node, timerFade.node, stopFade.node, limiter, context.destination]);
   let state: 'unstarted' | 'playing' | 'stopping' = 'unstarted';
+  let gradualEndTime = 0;
 
   /** Before the first fade-in nothing is audible, so changes apply at once. */
   const getRampSeconds = (seconds: number): number => (state === 'unstarted' ? 0 : seconds);
@@ -43,10 +44,16 @@ export function createLevelStage(context: OutputContext, initialVolumeGain: numb
     input: volume.node,
     setVolumeGain(gain, transition) {
       const now = context.getCurrentTime();
-      if (transition === 'direct' || state === 'unstarted') {
+      if (gain === volume.gain.getTarget()) return;
+      const presentGain = volume.gain.getValue(now);
+      // During a gradual rise the control is ahead of the output, so following it directly would be a jump.
+      const isGradual = state !== 'unstarted' && (transition === 'gradual' || now < gradualEndTime);
+      if (isGradual && gain > presentGain) {
+        volume.gain.followCurve(getGradualCurve(presentGain, gain), now);
+        gradualEndTime = volume.gain.getEndTime();
+      } else {
         volume.gain.rampTo(gain, getRampSeconds(DECLICK_SECONDS), now);
-      } else if (gain !== volume.gain.getTarget()) {
-        volume.gain.followCurve(getGradualCurve(volume.gain.getValue(now), gain), now);
+        gradualEndTime = 0;
       }
     },
     getPeakVolumeGain: () =>

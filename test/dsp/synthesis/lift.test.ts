@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ANALYSED_BAND_COUNT, BAND_CENTERS_HZ, BAND_COUNT } from '@/dsp/bands';
 import { applyBiquadPowerResponse, createResponseGrid } from '@/dsp/biquad';
