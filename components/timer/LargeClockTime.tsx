@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ThemedText, type ThemedTextProps } from '@/components/ui/ThemedText';
+import { ThemedText } from '@/components/ui/ThemedText';
 import { useSystemStatus } from '@/hooks/appServices';
-import { textStyles } from '@/theme';
+import { textStyles, type ColourToken, type TextVariant } from '@/theme';
 import { formatClockTime } from '@/utils/clockTime';
 
-interface LargeClockTimeProps extends Pick<ThemedTextProps, 'variant' | 'colour'> {
+interface LargeClockTimeProps {
   timestamp: number;
+  variant: TextVariant;
+  colour?: ColourToken;
 }
 
 /** A local time in the system's format, with "am" or "pm" smaller than the digits. */
