@@ -23,7 +23,7 @@ export function PrivacyStatements(): ReactElement {
         <ThemedText variant="title" role="heading" isCentred>
           {t('about.headline')}
         </ThemedText>
-        <ThemedText colour="softText" isCentred>
+        <ThemedText colour="softText" isCentred style={styles.summary}>
           {t('about.introduction')}
         </ThemedText>
       </View>
@@ -43,5 +43,6 @@ export function PrivacyStatements(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: space.x1, paddingBottom: space.x2 },
+  summary: { maxWidth: 300 },
   logo: { width: 104, height: 104 },
 });

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   checkmarkOnTile: { position: 'absolute', top: -6, right: -6 },
   text: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.x2 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   soundLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.x2 },
   volume: { flexDirection: 'row', alignItems: 'center', gap: space.x1 },
 });

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     backgroundColor: colourTokens.raised,
     boxShadow: `0 4px 20px 8px ${colourTokens.canvas}`,
   },
-  message: { flexGrow: 1, flexBasis: 0, paddingLeft: space.x4, paddingVertical: space.x1 },
+  message: { flexGrow: 1, flexBasis: 0, minWidth: 0, paddingLeft: space.x4, paddingVertical: space.x1 },
   fullWidth: { flexBasis: '100%' },
 });

@@ -40,6 +40,9 @@ const presetFields = {
   maxLiftDb: z.number().int().min(0).max(MAX_LIFT_LIMIT_DB),
 };
 
+// `z.string().datetime()` would compile its pattern again for each value, on the launch path.
+const timestampSchema = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/);
+
 const presetSchema = z.object({
   id: z.string().min(1),
   name: z
@@ -47,8 +50,8 @@ const presetSchema = z.object({
     .transform(normalisePresetName)
     .refine((name) => findPresetNameError(name, []) === null),
   ...presetFields,
-  createdAt: z.string().datetime({ offset: true }),
-  updatedAt: z.string().datetime({ offset: true }),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 const overlaysSchema = z.object({
