@@ -4,7 +4,7 @@ export interface Point {
 }
 
 /** Angles run clockwise from 3 o'clock, as in SVG, so the arc opens downwards. */
-export const ARC_START_DEGREES = 135;
+const ARC_START_DEGREES = 135;
 export const ARC_SWEEP_DEGREES = 270;
 
 /** Returns the radius at which the bars start, in a square of side `size`. */

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from 'expo-router/testing-library';
+import { userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { performAccessibilityAction, pressControl } from '@/test/support/interactions';
