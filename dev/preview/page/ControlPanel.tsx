@@ -15,12 +15,8 @@ function eraseAppData(): void {
 }
 
 export function ControlPanel({ phone }: { phone: PreviewPhone }): ReactElement {
-  const { conditions, adapters } = phone;
+  const { conditions, adapters, advanceClock } = phone;
   const { settingsOpenCount } = usePhoneStatus(phone);
-
-  function advanceClock(durationMs: number): void {
-    conditions.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs }));
-  }
 
   return (
     <aside className="control-panel" aria-label="Preview controls">

@@ -28,6 +28,7 @@ interface PreviewAdapters extends Adapters {
 export interface PreviewPhone {
   adapters: PreviewAdapters;
   conditions: ConditionsStore;
+  advanceClock(durationMs: number): void;
 }
 
 export function createPreviewPhone(): PreviewPhone {
@@ -49,6 +50,8 @@ export function createPreviewPhone(): PreviewPhone {
 
   return {
     conditions,
+    advanceClock: (durationMs) =>
+      conditions.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs })),
     adapters: {
       createOutputContext: () => createPreviewOutput(conditions, microphone.deliverSamples),
       audioSession,
