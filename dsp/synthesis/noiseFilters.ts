@@ -70,7 +70,12 @@ const DARKEST_TILT_DB = -9;
 // Each shelf is centred halfway, in octaves, between the pivot and its plateau at 125 Hz or 8 kHz.
 const SHELF_FREQUENCY_RATIO = 2 ** 1.5;
 
-/** Returns the two opposed shelves that tilt the spectrum about 1 kHz. Their gains are linear in `tone`. */
+/** The inverse of the high shelf's gain in `getTiltFilters`. */
+export function convertTiltToTone(tiltDb: number): number {
+  return (MAX_TONE * (tiltDb - AIRIEST_TILT_DB)) / (DARKEST_TILT_DB - AIRIEST_TILT_DB);
+}
+
+/** Returns the low and the high shelf that tilt the spectrum about 1 kHz. Their gains are linear in `tone`. */
 export function getTiltFilters(tone: number): (BiquadOptions & { gain: number })[] {
   const tiltDb = AIRIEST_TILT_DB + ((DARKEST_TILT_DB - AIRIEST_TILT_DB) * tone) / MAX_TONE;
   return [

@@ -40,10 +40,15 @@ export function getColourModel(colour: NoiseColour): ColourModel {
   return (colourModelCache[colour] ??= computeColourModel(colour));
 }
 
-/** Returns the power gain that sets the level of `colour` at volume 1: its reference gain, or less at the RMS limit. */
-export function getLevelPowerGain(colour: NoiseColour, tiltedSourcePowers: Float64Array): number {
+/** Returns the colour's reference gain, or less where that would exceed MAX_UNLIFTED_POWER. */
+function getLevelPowerGain(colour: NoiseColour, tiltedSourcePowers: Float64Array): number {
   const { power, referencePowerGain } = getColourModel(colour);
   return Math.min(referencePowerGain, MAX_UNLIFTED_POWER / getDotProduct(power, tiltedSourcePowers));
+}
+
+/** Returns the amplitude gain that sets the level of `colour` and `tone` at volume 1. */
+export function getLevelGain(colour: NoiseColour, tone: number): number {
+  return Math.sqrt(getLevelPowerGain(colour, getTiltedSourcePowers(tone)));
 }
 
 /** Returns the output power in each interval of the level grid, at volume 1. Full scale is 1. */

@@ -1,7 +1,10 @@
 import type { NoiseColour } from '@/types/settings';
+import { clamp } from '@/utils/clamp';
 
-import { type ColourShare, getMixGains } from './colourMix';
-import { type CurvePoint, sampleCurve } from './gainCurves';
+import type { CurvePoint } from './gainCurves';
+import { A_WEIGHTS, GRID_POINT_COUNT } from './levelGrid';
+import { getColourModel, getLevelGain, getTiltedSourcePowers } from './noiseSpectrum';
+import { addScaledVector, getDotProduct, multiplyVectors } from './vectors';
 
 export interface Timbre {
   colour: NoiseColour;
@@ -10,46 +13,82 @@ export interface Timbre {
 
 /** A point of a transition: several colours may sound, and the tone may be fractional. */
 export interface TimbreMix {
-  shares: ColourShare[];
+  branches: { colour: NoiseColour; gain: number }[];
   tone: number;
 }
 
-/** Linear ramps between this many level-corrected points keep any crossfade level. */
-const CROSSFADE_SEGMENT_COUNT = 4;
-/** A tone change up to this size is level with a single ramp. */
-const MAX_TONE_PER_SEGMENT = 25;
+const WEIGHTINGS = ['unweighted', 'aWeighted'] as const;
 
-/** Returns the mix at `progress`, from 0 to 1, of the way from `start` to `end`. It omits silent colours. */
-export function interpolateTimbre(start: TimbreMix, end: Timbre, progress: number): TimbreMix {
-  const fadingShares = start.shares
-    .filter(({ colour }) => colour !== end.colour && progress < 1)
-    .map(({ colour, share }) => ({ colour, share: share * (1 - progress) }));
-  const endShare = fadingShares.reduce((remainder, { share }) => remainder - share, 1);
+/** RMS amplitudes. */
+type MixLevels = Record<(typeof WEIGHTINGS)[number], number>;
+
+/** The level stays steady along linear ramps between this many corrected points. */
+const SEGMENT_COUNT = 4;
+/** A tone change up to this size, as in a drag, needs no corrected point. */
+const MAX_UNCORRECTED_TONE_CHANGE = 25;
+
+const interpolate = (start: number, end: number, progress: number): number =>
+  start + progress * (end - start);
+
+/**
+ * All branches filter one source, so a pair is anywhere from identical to uncorrelated, and only the sum of
+ * their complex responses gives the mix's power.
+ */
+function getMixLevels({ branches, tone }: TimbreMix): MixLevels {
+  const real = new Float64Array(GRID_POINT_COUNT);
+  const imaginary = new Float64Array(GRID_POINT_COUNT);
+  for (const { colour, gain } of branches) {
+    addScaledVector(real, getColourModel(colour).real, gain);
+    addScaledVector(imaginary, getColourModel(colour).imaginary, gain);
+  }
+  const powerResponse = multiplyVectors(real, real);
+  addScaledVector(powerResponse, multiplyVectors(imaginary, imaginary), 1);
+  const sourcePowers = getTiltedSourcePowers(tone);
   return {
-    shares: endShare > 0 ? [...fadingShares, { colour: end.colour, share: endShare }] : fadingShares,
-    tone: start.tone + progress * (end.tone - start.tone),
+    unweighted: Math.sqrt(getDotProduct(powerResponse, sourcePowers)),
+    aWeighted: Math.sqrt(getDotProduct(powerResponse, multiplyVectors(sourcePowers, A_WEIGHTS))),
   };
 }
 
-/** Returns the gain curve of each colour that sounds between `start` and `end`. */
-export function getTransitionCurves(
-  start: TimbreMix,
-  end: Timbre,
-  durationSeconds: number,
-): { colour: NoiseColour; curve: CurvePoint[] }[] {
-  const colours = interpolateTimbre(start, end, 0.5).shares.map(({ colour }) => colour);
-  const segmentCount =
-    colours.length > 1
-      ? CROSSFADE_SEGMENT_COUNT
-      : Math.max(1, Math.ceil(Math.abs(end.tone - start.tone) / MAX_TONE_PER_SEGMENT));
-  const curves = colours.map((colour) => ({
-    colour,
-    curve: sampleCurve(durationSeconds, segmentCount, () => 0),
-  }));
-  for (let pointIndex = 0; pointIndex < segmentCount; pointIndex++) {
-    const { shares, tone } = interpolateTimbre(start, end, (pointIndex + 1) / segmentCount);
-    getMixGains(shares, tone).forEach((gain, index) => {
-      curves[colours.indexOf(shares[index].colour)].curve[pointIndex].value = gain;
+/**
+ * Returns the gain that moves the A-weighted level linearly from `start` to `end`, as far as both levels stay
+ * between their end values. Where no gain keeps both there, they miss by equal amounts.
+ */
+function getLevelCorrection(levels: MixLevels, start: MixLevels, end: MixLevels, progress: number): number {
+  const minimum = Math.max(...WEIGHTINGS.map((key) => Math.min(start[key], end[key]) / levels[key]));
+  const maximum = Math.min(...WEIGHTINGS.map((key) => Math.max(start[key], end[key]) / levels[key]));
+  if (minimum > maximum) return Math.sqrt(minimum * maximum);
+  return clamp(interpolate(start.aWeighted, end.aWeighted, progress) / levels.aWeighted, minimum, maximum);
+}
+
+/**
+ * Returns a gain curve for each of `start.branches`, which must include `end.colour`, while the tone moves
+ * linearly. The level moves steadily from that of `start` to that of `end`, whereas a fixed crossfade law would
+ * bump or dip by 3 dB or more.
+ */
+export function getTransitionCurves(start: TimbreMix, end: Timbre, durationSeconds: number): CurvePoint[][] {
+  const endGain = getLevelGain(end.colour, end.tone);
+  const getMix = (progress: number): TimbreMix => ({
+    branches: start.branches.map(({ colour, gain }) => ({
+      colour,
+      gain: (1 - progress) * gain + (colour === end.colour ? progress * endGain : 0),
+    })),
+    tone: interpolate(start.tone, end.tone, progress),
+  });
+  const endMix = getMix(1);
+  const curves = endMix.branches.map(({ gain }) => [{ offsetSeconds: durationSeconds, value: gain }]);
+  const isSmallChange =
+    start.branches.length === 1 && Math.abs(end.tone - start.tone) <= MAX_UNCORRECTED_TONE_CHANGE;
+  if (isSmallChange || durationSeconds === 0) return curves;
+
+  const startLevels = getMixLevels(start);
+  const endLevels = getMixLevels(endMix);
+  for (let pointIndex = SEGMENT_COUNT - 1; pointIndex > 0; pointIndex--) {
+    const progress = pointIndex / SEGMENT_COUNT;
+    const mix = getMix(progress);
+    const correction = getLevelCorrection(getMixLevels(mix), startLevels, endLevels, progress);
+    mix.branches.forEach(({ gain }, index) => {
+      curves[index].unshift({ offsetSeconds: progress * durationSeconds, value: correction * gain });
     });
   }
   return curves;

@@ -1,10 +1,5 @@
-import { getTiltFilters, SUBSONIC_FILTER } from '@/dsp/synthesis/noiseFilters';
-import {
-  getTransitionCurves,
-  interpolateTimbre,
-  type Timbre,
-  type TimbreMix,
-} from '@/dsp/synthesis/timbreTransition';
+import { convertTiltToTone, getTiltFilters, SUBSONIC_FILTER } from '@/dsp/synthesis/noiseFilters';
+import { getTransitionCurves, type Timbre } from '@/dsp/synthesis/timbreTransition';
 import type { GraphNode, OutputContext } from '@/types/audioOutput';
 import type { NoiseColour } from '@/types/settings';
 
@@ -30,15 +25,10 @@ export function createTimbreStage(
     createAutomatedBiquad(context, options),
   );
   connectInSeries([subsonicFilter, ...shelves.map(({ node }) => node)]);
+  const [, highShelf] = shelves;
 
   const branches = new Map<NoiseColour, ColourBranch>();
-  let startMix: TimbreMix = {
-    shares: [{ colour: initialTimbre.colour, share: 1 }],
-    tone: initialTimbre.tone,
-  };
   let target = initialTimbre;
-  let startTime = 0;
-  let endTime = 0;
 
   function getBranch(colour: NoiseColour): ColourBranch {
     const branch =
@@ -48,20 +38,20 @@ export function createTimbreStage(
   }
 
   function transitionTo(timbre: Timbre, durationSeconds: number, now: number): void {
-    startMix = interpolateTimbre(
-      startMix,
-      target,
-      now < endTime ? (now - startTime) / (endTime - startTime) : 1,
-    );
     target = timbre;
-    startTime = now;
-    endTime = now + durationSeconds;
-    for (const { colour, curve } of getTransitionCurves(startMix, target, durationSeconds)) {
-      const branch = getBranch(colour);
-      branch.connect();
+    getBranch(target.colour).connect();
+    const activeBranches = [...branches].filter(
+      ([colour, { gain }]) => colour === target.colour || gain.getValue(now) > 0 || gain.getTarget() > 0,
+    );
+    const presentMix = {
+      branches: activeBranches.map(([colour, branch]) => ({ colour, gain: branch.gain.getValue(now) })),
+      tone: convertTiltToTone(highShelf.gain.getValue(now)),
+    };
+    getTransitionCurves(presentMix, target, durationSeconds).forEach((curve, index) => {
+      const [, branch] = activeBranches[index];
       branch.scheduleWobble(now);
       branch.gain.followCurve(curve, now);
-    }
+    });
     getTiltFilters(target.tone).forEach(({ gain }, index) =>
       shelves[index].gain.rampTo(gain, durationSeconds, now),
     );
@@ -70,7 +60,7 @@ export function createTimbreStage(
   transitionTo(initialTimbre, 0, context.getCurrentTime());
 
   return {
-    output: shelves[shelves.length - 1].node,
+    output: highShelf.node,
     transitionTo,
     handleTick(now) {
       branches.forEach((branch) => {

@@ -60,6 +60,19 @@ it.each(NOISE_COLOURS)('keeps the level of %s within 1.5 dB from tone 0 to 100',
   );
 });
 
+it.each([
+  ['pink', 100, 'white', 0],
+  ['fan', 0, 'white', 100],
+  ['white', 100, 'brown', 0],
+])(
+  'keeps the level within 1.5 dB from %s at tone %i to %s at tone %i',
+  async (colour, tone, ...nextTimbre) => {
+    expectLevelTransition(
+      await renderChanges({ colour, tone }, [[CHANGE_SECONDS, setTimbre(...nextTimbre)]]),
+    );
+  },
+);
+
 describe('rapid changes', () => {
   const timbreArbitrary = fc.record({
     colour: fc.constantFrom(...NOISE_COLOURS),
