@@ -1,20 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SoundShapeChart } from '@/components/soundShape/SoundShapeChart';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { space } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { AdaptiveSwitch } from './AdaptiveSwitch';
 import { useMaskingStatus } from './useMaskingStatus';
 
-const CHART_HEIGHT = 84;
+/** The height of everything else on the screen, with a tall phone's insets, in dp. The chart takes the rest. */
+const RESERVED_HEIGHT = 776;
+const MIN_CHART_HEIGHT = 84;
+const MAX_CHART_HEIGHT = 180;
 
 export function MaskingPanel(): ReactElement {
   const { t } = useTranslation();
+  const chartHeight = clamp(
+    useWindowDimensions().height - RESERVED_HEIGHT,
+    MIN_CHART_HEIGHT,
+    MAX_CHART_HEIGHT,
+  );
+
   return (
     <GlassPanel style={styles.panel}>
       <View style={styles.row}>
@@ -26,7 +36,7 @@ export function MaskingPanel(): ReactElement {
         </View>
         <AdaptiveSwitch />
       </View>
-      <SoundShapeChart height={CHART_HEIGHT} />
+      <SoundShapeChart height={chartHeight} />
       <MaskingCaption />
     </GlassPanel>
   );

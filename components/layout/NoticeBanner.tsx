@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { type BannerAction, ThemedBanner } from '@/components/ui/ThemedBanner';
 import type { IconName } from '@/components/ui/ThemedIcon';
 import { useAppServices } from '@/hooks/appServices';
+import { radii } from '@/theme';
 import type { Notice } from '@/types/session';
 
 const NOTICE_ICONS: Record<Notice, IconName> = {
@@ -39,7 +40,7 @@ export function NoticeBanner({ style }: { style?: StyleProp<ViewStyle> }): React
     <ScrollView
       alwaysBounceVertical={false}
       indicatorStyle="white"
-      style={[{ flexGrow: 0, maxHeight }, style]}
+      style={[{ flexGrow: 0, maxHeight, borderRadius: radii.medium }, style]}
     >
       <ThemedBanner
         icon={NOTICE_ICONS[notice]}

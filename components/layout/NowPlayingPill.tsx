@@ -21,7 +21,7 @@ export function NowPlayingPill(): ReactElement {
     <View style={[dockStyles.pill, styles.pill]}>
       <View accessible style={styles.text}>
         <ThemedText variant="heading">
-          {isInterrupted ? t('player.pausedSound', { colourName }) : colourName}
+          {isInterrupted ? t('player.status.interrupted.title') : colourName}
         </ThemedText>
         <ThemedText variant="footnote" colour="softText">
           {stopTimeLabel}

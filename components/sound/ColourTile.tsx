@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SpectrumThumbnail } from '@/components/soundShape/SpectrumThumbnail';
 import { panelStyles } from '@/components/ui/GlassPanel';
@@ -8,14 +8,19 @@ import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedPressable } from '@/components/ui/ThemedPressable';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
-import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useSettings } from '@/hooks/appServices';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { space } from '@/theme';
 import { MAX_TONE, type NoiseColour } from '@/types/settings';
+import { clamp } from '@/utils/clamp';
 
 const BAR_COUNT = 24;
 const MIDDLE_TONE = MAX_TONE / 2;
+
+/** The three rows of pictures share half of the window height above 600 dp. */
+function getSpectrumHeight(windowHeight: number): number {
+  return clamp(Math.round((windowHeight - 600) / 6), 22, 60);
+}
 
 export function ColourTile({ colour }: { colour: NoiseColour }): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +59,7 @@ export function ColourTile({ colour }: { colour: NoiseColour }): ReactElement {
 /** The selected colour's picture follows the tone slider; the others stay at the middle tone. */
 function TileSpectrum({ colour }: { colour: NoiseColour }): ReactElement {
   const tone = useSettings((settings) => (settings.colour === colour ? settings.tone : MIDDLE_TONE));
-  const height = useIsShortWindow() ? 22 : 36;
+  const height = getSpectrumHeight(useWindowDimensions().height);
   const [width, setWidth] = useState(0);
 
   return (

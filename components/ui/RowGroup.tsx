@@ -7,6 +7,7 @@ import { panelStyles } from './GlassPanel';
 import { type IconName, ThemedIcon } from './ThemedIcon';
 import { ThemedPressable } from './ThemedPressable';
 import { ThemedText } from './ThemedText';
+import { useIsLargeText } from './useIsLargeText';
 
 /** One panel of GroupedRows with dividers between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
@@ -41,9 +42,10 @@ export function GroupedRow({
   isDestructive = false,
   onPress,
 }: GroupedRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <ThemedIcon name={icon} colour={isDestructive ? 'danger' : 'link'} />}
+      {icon && !isLargeText && <ThemedIcon name={icon} colour={isDestructive ? 'danger' : 'link'} />}
       <View style={styles.text}>
         <ThemedText variant="strong" colour={isDestructive ? 'danger' : 'text'}>
           {title}

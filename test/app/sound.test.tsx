@@ -68,6 +68,15 @@ it.each([
   expect(screen.getByLabelText('Tone')).toHaveAccessibilityValue({ now: expectedTone });
 });
 
+it('says in the now-playing pill that a call has paused the noise', async () => {
+  const { engine } = await renderApp('/sound');
+  await pressControl('Play');
+
+  await actAsync(() => engine.emit('interrupted'));
+
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
 it('keeps the stop time in view', async () => {
   await renderApp('/sound', { settings: { timerMinutes: 30 } });
 
