@@ -1,12 +1,20 @@
 import { getBlockCount } from './analysisFormat';
 import { type BandValues, createBandValues, pushBounded, sumRange } from './bandValues';
 import { STEADY_MARGINS } from './detectionMargins';
+import { MICROPHONE_FLOOR_POWERS } from './noiseLevel';
 import type { OutputLevels } from './outputHistory';
 import { getPercentile } from './percentile';
 
 const BASELINE_PERCENT = 20;
 const HISTORY_SECONDS = 30;
 const BLOCKS_PER_ENTRY = getBlockCount(1);
+
+/** One 1 s window. */
+export interface MeasuredWindow {
+  powers: BandValues;
+  output: OutputLevels;
+  distortionPowers: BandValues;
+}
 
 /** The quietest level of the last 30 s, divided between our own noise and steady room sound. */
 export interface CouplingEstimate {
@@ -16,22 +24,19 @@ export interface CouplingEstimate {
   couplingGains: BandValues;
   /** The 20th percentile of the room sound; 0 where it is within the estimation error. */
   baselinePowers: BandValues;
+  /** The number of windows behind this estimate. */
+  entryCount: number;
 }
 
 export interface CouplingEstimator {
   /** Returns `null` until the first window after a restart. */
   getEstimate(): CouplingEstimate | null;
-  /** Takes the measured power of each 1 s window, and keeps one a second. */
-  addWindow(powers: BandValues, output: OutputLevels): void;
+  /** Takes a window for each block, and keeps one a second. */
+  addWindow(window: MeasuredWindow): void;
   /** Replaces the coupling with a measured one. The history restarts. */
   setCoupling(couplingGains: BandValues): void;
   /** Discards the history, but keeps what is known about the coupling. */
   restart(): void;
-}
-
-interface HistoryEntry {
-  powers: BandValues;
-  outputPowers: BandValues;
 }
 
 /** Returns the spec's baseline: the 20th percentile of `history`, which spans the last 30 s. */
@@ -42,6 +47,12 @@ export function getBaseline(history: readonly number[]): number {
 /** Returns the spec's feedback avoidance: the measured power less the generated power times the coupling. */
 export function subtractEcho(measuredPower: number, outputPower: number, couplingGain: number): number {
   return Math.max(0, measuredPower - couplingGain * outputPower);
+}
+
+/** Returns what `window` holds in one band besides our own noise and its distortion. */
+export function getRoomPower(window: MeasuredWindow, bandIndex: number, couplingGain: number): number {
+  const undistortedPower = window.powers[bandIndex] - window.distortionPowers[bandIndex];
+  return subtractEcho(undistortedPower, window.output.maxPowers[bandIndex], couplingGain);
 }
 
 /** Returns the power of second-order distortion relative to each band's own power, up to a constant. */
@@ -55,7 +66,7 @@ function getDistortionExposures(outputPowers: BandValues): number[] {
  * the best estimate of the coupling. A hum that starts later stays room sound for as long as it lasts.
  */
 export function createCouplingEstimator(): CouplingEstimator {
-  let history: HistoryEntry[] = [];
+  let history: MeasuredWindow[] = [];
   let lowestGains: BandValues = createBandValues(() => Infinity);
   let estimate: CouplingEstimate | null = null;
   let previous: { estimate: CouplingEstimate; unliftedPowers: BandValues } | null = null;
@@ -75,8 +86,9 @@ export function createCouplingEstimator(): CouplingEstimator {
   }
 
   function computeEstimate(unliftedPowers: BandValues): CouplingEstimate {
+    // The lower bound of the output errs toward a higher coupling, and so toward less lift.
     const apparentGains = createBandValues((bandIndex) =>
-      getBaseline(history.map((entry) => entry.powers[bandIndex] / entry.outputPowers[bandIndex])),
+      getBaseline(history.map((entry) => entry.powers[bandIndex] / entry.output.minPowers[bandIndex])),
     );
     lowestGains = lowestGains.map((gain, bandIndex) => Math.min(gain, apparentGains[bandIndex]));
     const couplingGains = apparentGains.map((gain, bandIndex) =>
@@ -84,13 +96,11 @@ export function createCouplingEstimator(): CouplingEstimator {
     );
     const baselinePowers = couplingGains.map((gain, bandIndex) => {
       if (gain === apparentGains[bandIndex]) return 0;
-      const baselinePower = getBaseline(
-        history.map((entry) => subtractEcho(entry.powers[bandIndex], entry.outputPowers[bandIndex], gain)),
-      );
+      const baselinePower = getBaseline(history.map((entry) => getRoomPower(entry, bandIndex, gain)));
       const errorPower = (STEADY_MARGINS[bandIndex] - 1) * gain * unliftedPowers[bandIndex];
-      return baselinePower > errorPower ? baselinePower : 0;
+      return baselinePower > Math.max(errorPower, MICROPHONE_FLOOR_POWERS[bandIndex]) ? baselinePower : 0;
     });
-    return { apparentGains, couplingGains, baselinePowers };
+    return { apparentGains, couplingGains, baselinePowers, entryCount: history.length };
   }
 
   function restart(): void {
@@ -101,12 +111,12 @@ export function createCouplingEstimator(): CouplingEstimator {
 
   return {
     getEstimate: () => estimate,
-    addWindow(powers, { window, unliftedPowers }) {
+    addWindow(window) {
+      const { unliftedPowers } = window.output;
       if (blocksUntilEntry-- > 0) return;
       blocksUntilEntry = BLOCKS_PER_ENTRY - 1;
       if (history.length === 0) relaxLowestGains(unliftedPowers);
-      // The lower bound of the output errs toward a higher coupling, and so toward less lift.
-      pushBounded(history, { powers, outputPowers: window.minPowers }, HISTORY_SECONDS);
+      pushBounded(history, window, HISTORY_SECONDS);
       estimate = computeEstimate(unliftedPowers);
       previous = { estimate, unliftedPowers };
     },

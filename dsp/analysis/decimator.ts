@@ -1,11 +1,11 @@
-import { getBiquadCoefficients } from '@/dsp/biquad';
-
 import { ANALYSIS_BLOCK_LENGTH, DECIMATION_FACTOR } from './analysisFormat';
 import type { BufferPool } from './bufferPool';
 
-// A fourth-order Chebyshev low-pass: 1 dB of ripple up to 7 kHz, -20 dB at 9 kHz and -37 dB at 12 kHz.
-const FIRST_SECTION = getBiquadCoefficients({ type: 'lowpass', frequency: 3900, Q: -2.11 });
-const SECOND_SECTION = getBiquadCoefficients({ type: 'lowpass', frequency: 6960, Q: 11.03 });
+// A fourth-order elliptic low-pass for 48 kHz: 1 dB of ripple up to 6.7 kHz, and -38 dB from 9.1 kHz. The echo
+// canceller cannot remove aliases. Each section is (1 + b1 z^-1 + z^-2) / (1 + a1 z^-1 + a2 z^-2).
+const FIRST_SECTION = { b1: 0.83923064, a1: -1.28712577, a2: 0.51700476 };
+const SECOND_SECTION = { b1: -0.62870812, a1: -1.18644811, a2: 0.85517075 };
+const FILTER_GAIN = 0.03518963;
 
 /** `block` is overwritten after the call. `pendingSampleCount` input samples follow it in the same chunk. */
 export type BlockListener = (block: readonly number[], pendingSampleCount: number) => void;
@@ -16,20 +16,19 @@ export function createDecimator(pool: BufferPool, onBlock: BlockListener): (samp
   const filterState = pool.allocate(4);
   let inputCount = 0;
 
-  // Direct form II. A low-pass numerator is b0 * (1, 2, 1), so both gains apply once, to the kept samples.
+  // Direct form II, whose last numerator is needed only for the samples that are kept.
   function filterSamples(samples: Float32Array, startIndex: number, endIndex: number): void {
-    const { a1, a2 } = FIRST_SECTION;
-    const { a1: c1, a2: c2 } = SECOND_SECTION;
-    const gain = FIRST_SECTION.b0 * SECOND_SECTION.b0;
+    const { b1, a1, a2 } = FIRST_SECTION;
+    const { b1: d1, a1: c1, a2: c2 } = SECOND_SECTION;
     const output = ringBuffer;
     let [u1, u2, v1, v2] = filterState;
     let outputIndex = Math.floor(inputCount / DECIMATION_FACTOR);
     let keptIndex = startIndex + DECIMATION_FACTOR - 1 - (inputCount % DECIMATION_FACTOR);
     for (let index = startIndex; index < endIndex; index++) {
       const u = samples[index] - a1 * u1 - a2 * u2;
-      const v = u + 2 * u1 + u2 - c1 * v1 - c2 * v2;
+      const v = u + b1 * u1 + u2 - c1 * v1 - c2 * v2;
       if (index === keptIndex) {
-        output[outputIndex++] = gain * (v + 2 * v1 + v2);
+        output[outputIndex++] = FILTER_GAIN * (v + d1 * v1 + v2);
         keptIndex += DECIMATION_FACTOR;
       }
       u2 = u1;

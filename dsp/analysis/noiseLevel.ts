@@ -2,14 +2,21 @@ import { BAND_EDGES_HZ } from '@/dsp/bands';
 import { convertDbToPower } from '@/dsp/decibels';
 import { SAMPLE_RATE_HZ } from '@/types/audioFormat';
 
+import { type BandValues, createBandValues } from './bandValues';
+
 /** The coupling assumed where the microphone hears less than this of our noise, as with headphones. */
 const MIN_COUPLING_GAIN = convertDbToPower(-35);
 
-/** White noise a little above a microphone's own, which must not count as audible room sound. */
-const MIN_POWER_PER_HZ = convertDbToPower(-78) / (SAMPLE_RATE_HZ / 2);
+/** White noise at -78 dBFS: a little above a microphone's own noise, which is not room sound. */
+export const MICROPHONE_FLOOR_POWERS: BandValues = createBandValues(
+  (bandIndex) =>
+    (convertDbToPower(-78) * (BAND_EDGES_HZ[bandIndex + 1] - BAND_EDGES_HZ[bandIndex])) /
+    (SAMPLE_RATE_HZ / 2),
+);
 
 /** Returns the level of the unlifted noise on the microphone's scale, to which room sound is compared. */
-export function getNoisePower(bandIndex: number, unliftedPower: number, couplingGain: number): number {
-  const bandwidthHz = BAND_EDGES_HZ[bandIndex + 1] - BAND_EDGES_HZ[bandIndex];
-  return Math.max(Math.max(couplingGain, MIN_COUPLING_GAIN) * unliftedPower, MIN_POWER_PER_HZ * bandwidthHz);
+export function getNoisePowers(unliftedPowers: BandValues, couplingGains: BandValues): number[] {
+  return unliftedPowers.map((power, bandIndex) =>
+    Math.max(couplingGains[bandIndex] * power, MIN_COUPLING_GAIN * power, MICROPHONE_FLOOR_POWERS[bandIndex]),
+  );
 }

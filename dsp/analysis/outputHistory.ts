@@ -11,8 +11,8 @@ import {
   smoothBands,
 } from './bandValues';
 
-/** A block of microphone samples holds output that is up to this much older: latency and reverberation. */
-const MAX_ECHO_DELAY_SECONDS = 0.5;
+/** The samples at both ends of a block, and those of the 0.5 s before it: latency and reverberation. */
+const RECENT_SAMPLE_COUNT = 2 + getBlockCount(0.5);
 
 /** Keeps the ratio of microphone power to output power finite at volume 0. */
 const MIN_OUTPUT_POWER = 1e-20;
@@ -23,13 +23,9 @@ export interface OutputRange {
   maxPowers: BandValues;
 }
 
-export interface OutputLevels {
+export interface OutputLevels extends OutputRange {
   /** The present output without lift and probe gain, smoothed over +-2 bands. */
   unliftedPowers: BandValues;
-  /** For the latest block. */
-  block: OutputRange;
-  /** For the 1 s window. */
-  window: OutputRange;
 }
 
 export interface OutputSample {
@@ -38,26 +34,39 @@ export interface OutputSample {
   probeGainDb: number;
 }
 
-/** Returns a function that takes the state of the output at the end of each block. */
+const scalePowers = (powers: BandValues, gain: number): BandValues =>
+  gain === 1 ? powers : powers.map((power) => power * gain);
+
+export function scaleOutputRange({ minPowers, maxPowers }: OutputRange, gain: number): OutputRange {
+  return { minPowers: scalePowers(minPowers, gain), maxPowers: scalePowers(maxPowers, gain) };
+}
+
+/** Returns a function that takes the state of the output at the end of each block, and bounds that block. */
 export function createOutputHistory(): (sample: OutputSample) => OutputLevels {
   const recentPowers: BandValues[] = [];
-  const blockRanges: OutputRange[] = [];
-
   return ({ unliftedPowers, liftDb, probeGainDb }) => {
     const powers = createBandValues((bandIndex) => unliftedPowers[bandIndex] + MIN_OUTPUT_POWER);
     const liftedPowers = powers.map(
       (power, bandIndex) => power * convertDbToPower(liftDb[bandIndex] + probeGainDb),
     );
-    pushBounded(recentPowers, smoothBands(liftedPowers), getBlockCount(MAX_ECHO_DELAY_SECONDS) + 2);
-    const block = { minPowers: getBandMinima(recentPowers), maxPowers: getBandMaxima(recentPowers) };
-    pushBounded(blockRanges, block, WINDOW_BLOCK_COUNT);
+    pushBounded(recentPowers, smoothBands(liftedPowers), RECENT_SAMPLE_COUNT);
     return {
       unliftedPowers: smoothBands(powers),
-      block,
-      window: {
-        minPowers: getBandMeans(blockRanges.map((range) => range.minPowers)),
-        maxPowers: getBandMeans(blockRanges.map((range) => range.maxPowers)),
-      },
+      minPowers: getBandMinima(recentPowers),
+      maxPowers: getBandMaxima(recentPowers),
+    };
+  };
+}
+
+/** Returns a function that takes each block's levels and path gain, and returns the levels of the 1 s window. */
+export function createOutputWindow(): (block: OutputLevels, pathGain: number) => OutputLevels {
+  const ranges: OutputRange[] = [];
+  return (block, pathGain) => {
+    pushBounded(ranges, scaleOutputRange(block, pathGain), WINDOW_BLOCK_COUNT);
+    return {
+      unliftedPowers: scalePowers(block.unliftedPowers, pathGain),
+      minPowers: getBandMeans(ranges.map((range) => range.minPowers)),
+      maxPowers: getBandMeans(ranges.map((range) => range.maxPowers)),
     };
   };
 }

@@ -1,24 +1,33 @@
 import { type BandValues, getBandMeans, getBandMinima } from './bandValues';
+import type { MeasuredWindow } from './couplingEstimator';
 import { DETECTION_MARGINS } from './detectionMargins';
+import type { PowerMeasurement } from './initialRoomSound';
 
-/** The windows measured at one level of the probe. */
-export interface ProbeWindows {
-  powers: BandValues[];
-  outputPowers: BandValues[];
+/** Each band counts by its quietest window, which leaves out snores and words. */
+function measureLevel(windows: MeasuredWindow[]): PowerMeasurement {
+  return {
+    powers: getBandMinima(windows.map(({ powers }) => powers)),
+    outputPowers: getBandMeans(windows.map(({ output }) => output.maxPowers)),
+  };
 }
 
 /**
  * Returns the coupling as the slope of measured power over output power, which steady room sound does not
- * affect. Each level counts by its quietest window. A band that was louder at the low level held changing
- * sound, and gets `Infinity`: no bound.
+ * affect. A band that was louder at the low level held changing sound, and gets `Infinity`: no bound. A slope
+ * that is too low makes the lift chase itself, so a bound in `previousGains` is never lowered.
  */
-export function getProbedCoupling(low: ProbeWindows, high: ProbeWindows): number[] {
-  const lowPowers = getBandMinima(low.powers);
-  const lowOutputPowers = getBandMeans(low.outputPowers);
-  const highOutputPowers = getBandMeans(high.outputPowers);
-  return getBandMinima(high.powers).map((highPower, bandIndex) => {
-    const outputStep = highOutputPowers[bandIndex] - lowOutputPowers[bandIndex];
-    if (outputStep <= 0 || lowPowers[bandIndex] > highPower * DETECTION_MARGINS[bandIndex]) return Infinity;
-    return Math.max(0, highPower - lowPowers[bandIndex]) / outputStep;
+export function getProbedCoupling(
+  lowWindows: MeasuredWindow[],
+  highWindows: MeasuredWindow[],
+  previousGains: BandValues | null,
+): number[] {
+  const low = measureLevel(lowWindows);
+  const high = measureLevel(highWindows);
+  return high.powers.map((highPower, bandIndex) => {
+    const lowPower = low.powers[bandIndex];
+    const outputStep = high.outputPowers[bandIndex] - low.outputPowers[bandIndex];
+    if (outputStep <= 0 || lowPower > highPower * DETECTION_MARGINS[bandIndex]) return Infinity;
+    const previousGain = previousGains?.[bandIndex] ?? Infinity;
+    return Math.max((highPower - lowPower) / outputStep, previousGain === Infinity ? 0 : previousGain);
   });
 }

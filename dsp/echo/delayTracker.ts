@@ -1,6 +1,6 @@
 import { getBlockCount } from '@/dsp/analysis/analysisFormat';
 
-import type { DelayCorrelator } from './delayCorrelation';
+import type { PeakFinder } from './delayCorrelation';
 
 /** One correlation resolves lags of +-37.5 ms, so ten candidates cover delays from 0 to 750 ms. */
 const MAX_LAG = 600;
@@ -28,11 +28,11 @@ export interface BlockPosition {
 }
 
 /** Correlates the microphone block with the source from `sourceIndex` on. */
-export type Correlate = (sourceIndex: number) => Pick<DelayCorrelator, 'findPeak'>;
+export type Correlate = (sourceIndex: number) => PeakFinder;
 
 export interface DelayTracker {
-  /** Returns whether the last call of `correlate` was aligned with the echo. */
-  alignBlock(position: BlockPosition, correlate: Correlate): boolean;
+  /** Returns the source index of its last `correlate` call if that is aligned with the echo, and else `null`. */
+  alignBlock(position: BlockPosition, correlate: Correlate): number | null;
   /** Ends any wait between searches. */
   retrySearch(): void;
 }
@@ -54,7 +54,7 @@ export function createDelayTracker(): DelayTracker {
   function search({ microphoneIndex, renderedIndex }: BlockPosition, correlate: Correlate): void {
     for (let count = 0; count < CANDIDATES_PER_BLOCK; count++) {
       const sourceIndex = renderedIndex - (2 * candidateIndex++ + 1) * MAX_LAG;
-      const peak = correlate(sourceIndex).findPeak(MAX_LAG);
+      const peak = correlate(sourceIndex)(MAX_LAG);
       if (peak.strength < MIN_LOCK_STRENGTH) continue;
       offset = sourceIndex - peak.lag - microphoneIndex;
       return retrySearch();
@@ -70,16 +70,17 @@ export function createDelayTracker(): DelayTracker {
       if (offset === null) {
         if (blocksUntilSearch > 0) blocksUntilSearch--;
         else search(position, correlate);
-        return false;
+        return null;
       }
-      const { findPeak } = correlate(position.microphoneIndex + offset);
+      const sourceIndex = position.microphoneIndex + offset;
+      const findPeak = correlate(sourceIndex);
       const trackedPeak = findPeak(MAX_DRIFT_LAG);
       const highestPeak = findPeak(MAX_LAG);
       const minStrength = Math.max(MIN_TRACKING_STRENGTH, MIN_TRACKED_PEAK_RATIO * highestPeak.strength);
       const isAligned = trackedPeak.strength >= minStrength;
       if (isAligned) offset -= trackedPeak.lag;
       else offset = highestPeak.strength >= MIN_LOCK_STRENGTH ? offset - highestPeak.lag : null;
-      return isAligned;
+      return isAligned ? sourceIndex : null;
     },
     retrySearch,
   };

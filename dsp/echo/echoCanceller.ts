@@ -3,10 +3,9 @@ import { type BandValues, groupBinsIntoBands, smoothBands } from '@/dsp/analysis
 import { allocateBlockSpectrum, computeBinPowers, createBlockTransform } from '@/dsp/analysis/blockSpectrum';
 import type { BufferPool } from '@/dsp/analysis/bufferPool';
 
-import { computeCrossSpectrum } from './crossSpectrum';
 import { createDelayCorrelator } from './delayCorrelation';
 import { type BlockPosition, type Correlate, createDelayTracker } from './delayTracker';
-import { computeResidualPowers } from './echoFit';
+import { computeResidualPowers, SECOND_TAP_DELAY } from './echoFit';
 import { createReferenceReader, type SourceBlockReader } from './referenceReader';
 
 /** The band powers of one microphone block, smoothed over +-2 bands. */
@@ -18,39 +17,37 @@ export interface BlockPowers {
 
 export interface EchoCanceller {
   measureBlock(block: readonly number[], position: BlockPosition): BlockPowers;
+  /** Ends any wait between delay searches. */
   retrySearch(): void;
 }
 
+/** We generate the noise, so we know its waveform and can remove it wherever the microphone hears it directly. */
 export function createEchoCanceller(pool: BufferPool, getSourceBlock: SourceBlockReader): EchoCanceller {
-  const allocateBins = (): number[] => pool.allocate(ANALYSED_BIN_COUNT);
   const transformBlock = createBlockTransform(pool);
   const readReference = createReferenceReader(pool, getSourceBlock);
-  const correlator = createDelayCorrelator(pool);
+  const correlateSpectra = createDelayCorrelator(pool);
   const delayTracker = createDelayTracker();
-  const microphoneSpectrum = allocateBlockSpectrum(pool);
-  const referenceSpectrum = allocateBlockSpectrum(pool);
-  const microphonePowers = allocateBins();
-  const referencePowers = allocateBins();
-  const residualPowers = allocateBins();
-  const cross = { real: allocateBins(), imaginary: allocateBins() };
+  const microphone = allocateBlockSpectrum(pool);
+  const firstTap = allocateBlockSpectrum(pool);
+  const secondTap = allocateBlockSpectrum(pool);
+  const binPowers = pool.allocate(ANALYSED_BIN_COUNT);
 
   const correlate: Correlate = (sourceIndex) => {
-    transformBlock(readReference(sourceIndex), referenceSpectrum);
-    computeCrossSpectrum(microphoneSpectrum, referenceSpectrum, cross);
-    correlator.correlate(cross);
-    return correlator;
+    transformBlock(readReference(sourceIndex), firstTap);
+    return correlateSpectra(microphone, firstTap);
   };
 
   return {
     measureBlock(block, position) {
-      transformBlock(block, microphoneSpectrum);
-      computeBinPowers(microphoneSpectrum, microphonePowers);
-      const totalPowers = smoothBands(groupBinsIntoBands(microphonePowers));
-      if (!delayTracker.alignBlock(position, correlate)) return { totalPowers, residualPowers: null };
+      transformBlock(block, microphone);
+      computeBinPowers(microphone, binPowers);
+      const totalPowers = smoothBands(groupBinsIntoBands(binPowers));
+      const sourceIndex = delayTracker.alignBlock(position, correlate);
+      if (sourceIndex === null) return { totalPowers, residualPowers: null };
 
-      computeBinPowers(referenceSpectrum, referencePowers);
-      computeResidualPowers({ microphonePowers, referencePowers, cross }, residualPowers);
-      return { totalPowers, residualPowers: smoothBands(groupBinsIntoBands(residualPowers)) };
+      transformBlock(readReference(sourceIndex - SECOND_TAP_DELAY), secondTap);
+      computeResidualPowers({ microphone, firstTap, secondTap }, binPowers);
+      return { totalPowers, residualPowers: smoothBands(groupBinsIntoBands(binPowers)) };
     },
     retrySearch: delayTracker.retrySearch,
   };

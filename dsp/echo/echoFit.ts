@@ -1,44 +1,79 @@
 import { ANALYSED_BIN_COUNT } from '@/dsp/analysis/analysisFormat';
+import { BIN_POWER_SCALE, type BlockSpectrum } from '@/dsp/analysis/blockSpectrum';
 
-import type { CrossSpectrum } from './crossSpectrum';
+/**
+ * The second reference is the first, 3 ms later. A mix of the two follows the group delay of the speaker and
+ * of the lift filters, and the earliest reflections.
+ */
+export const SECOND_TAP_DELAY = 48;
 
-/** Neighbouring bins share one transfer coefficient. */
-const GROUP_BIN_COUNT = 3;
+/** These neighbouring bins (47 Hz) share the two coefficients of the fit. */
+const GROUP_BIN_COUNT = 6;
 
-/** The fit also removes a share of any other sound, 1 in about 5.5 degrees of freedom. This restores it. */
-const RESIDUAL_CORRECTION = 1.22;
+/** The fit also absorbs 2 of about 10 degrees of freedom of any other sound. This restores that share. */
+const RESIDUAL_CORRECTION = 1.25;
 
 export interface EchoFitInput {
-  microphonePowers: readonly number[];
-  referencePowers: readonly number[];
-  cross: CrossSpectrum;
+  microphone: BlockSpectrum;
+  firstTap: BlockSpectrum;
+  secondTap: BlockSpectrum;
 }
 
 /**
- * Writes to `residualPowers` the microphone power that no linear filter of the reference explains:
+ * Returns the least-squares residual of Y = g A + h B over one group of bins. With <P, Q> = sum(P conj(Q)), and
+ * C = B - A <B, A> / <A, A> as the part of B that is orthogonal to A:
  *
- *     residual = correction * (sum |Y|^2 - |sum Y conj(X)|^2 / sum |X|^2)
- *
- * The least-squares fit is made afresh in each block and never stored, so a change of filter, volume or clock
- * needs no tracking.
+ *     residual = <Y, Y> - |<Y, A>|^2 / <A, A> - |<Y, C>|^2 / <C, C>
+ */
+function getGroupResidual({ microphone, firstTap, secondTap }: EchoFitInput, startBin: number): number {
+  let yy = 0;
+  let aa = 0;
+  let bb = 0;
+  let yaReal = 0;
+  let yaImaginary = 0;
+  let ybReal = 0;
+  let ybImaginary = 0;
+  let abReal = 0;
+  let abImaginary = 0;
+  const endIndex = 2 * (startBin + GROUP_BIN_COUNT);
+  for (let segmentIndex = 0; segmentIndex < microphone.length; segmentIndex++) {
+    const y = microphone[segmentIndex];
+    const a = firstTap[segmentIndex];
+    const b = secondTap[segmentIndex];
+    for (let index = 2 * startBin; index < endIndex; index += 2) {
+      const yReal = y[index];
+      const yImaginary = y[index + 1];
+      const aReal = a[index];
+      const aImaginary = a[index + 1];
+      const bReal = b[index];
+      const bImaginary = b[index + 1];
+      yy += yReal * yReal + yImaginary * yImaginary;
+      aa += aReal * aReal + aImaginary * aImaginary;
+      bb += bReal * bReal + bImaginary * bImaginary;
+      yaReal += yReal * aReal + yImaginary * aImaginary;
+      yaImaginary += yImaginary * aReal - yReal * aImaginary;
+      ybReal += yReal * bReal + yImaginary * bImaginary;
+      ybImaginary += yImaginary * bReal - yReal * bImaginary;
+      abReal += aReal * bReal + aImaginary * bImaginary;
+      abImaginary += aImaginary * bReal - aReal * bImaginary;
+    }
+  }
+  const cc = bb - (abReal * abReal + abImaginary * abImaginary) / aa;
+  const ycReal = ybReal - (yaReal * abReal - yaImaginary * abImaginary) / aa;
+  const ycImaginary = ybImaginary - (yaReal * abImaginary + yaImaginary * abReal) / aa;
+  const firstEcho = (yaReal * yaReal + yaImaginary * yaImaginary) / aa;
+  const secondEcho = (ycReal * ycReal + ycImaginary * ycImaginary) / cc;
+  return yy - firstEcho - secondEcho;
+}
+
+/**
+ * Writes to `residualPowers` the microphone power per bin that the references do not explain. The fit is made
+ * afresh in each block and never stored, so it needs no step size, double-talk detector or drift estimate.
  */
 export function computeResidualPowers(input: EchoFitInput, residualPowers: number[]): void {
-  const { microphonePowers, referencePowers } = input;
-  const { real, imaginary } = input.cross;
+  const scale = (BIN_POWER_SCALE * RESIDUAL_CORRECTION) / GROUP_BIN_COUNT;
   for (let startBin = 0; startBin < ANALYSED_BIN_COUNT; startBin += GROUP_BIN_COUNT) {
-    const endBin = startBin + GROUP_BIN_COUNT;
-    let microphonePower = 0;
-    let referencePower = 0;
-    let crossReal = 0;
-    let crossImaginary = 0;
-    for (let bin = startBin; bin < endBin; bin++) {
-      microphonePower += microphonePowers[bin];
-      referencePower += referencePowers[bin];
-      crossReal += real[bin];
-      crossImaginary += imaginary[bin];
-    }
-    const echoPower = (crossReal * crossReal + crossImaginary * crossImaginary) / referencePower;
-    const binPower = (RESIDUAL_CORRECTION * (microphonePower - echoPower)) / GROUP_BIN_COUNT;
-    for (let bin = startBin; bin < endBin; bin++) residualPowers[bin] = binPower;
+    const binPower = scale * getGroupResidual(input, startBin);
+    for (let bin = startBin; bin < startBin + GROUP_BIN_COUNT; bin++) residualPowers[bin] = binPower;
   }
 }

@@ -1,64 +1,74 @@
-import { type BandValues, sumRange, ZERO_BANDS } from '@/dsp/analysis/bandValues';
-import type { OutputRange } from '@/dsp/analysis/outputHistory';
-import { BAND_EDGES_HZ } from '@/dsp/bands';
+import { getBlockCount } from '@/dsp/analysis/analysisFormat';
+import { scaleOutputRange } from '@/dsp/analysis/outputHistory';
 import { convertDbToPower } from '@/dsp/decibels';
-import { BLOCK_SECONDS } from '@/types/audioFormat';
+import { clamp } from '@/utils/clamp';
 
-/** Five regions of about an octave, from 310 Hz to 7.1 kHz. */
-const REGION_BAND_COUNT = 10;
-const REGION_START_INDICES = [33, 43, 53, 63, 73];
+import { createEchoGains, type EchoBlock, type EchoRatio } from './echoGains';
 
-const MAX_GAIN_RATIO = convertDbToPower(1.5);
+const LEARNING_BLOCK_COUNT = getBlockCount(10);
 
-/** A change must also exceed this many standard errors of the measurement. */
-const MIN_STANDARD_SCORE = 5;
+/** The path gain moves only as far as needed to stay within this many standard errors of its measurement. */
+const GAIN_STANDARD_SCORE = 2;
 
-export interface EchoBlock {
-  totalPowers: BandValues;
-  residualPowers: BandValues;
-  output: OutputRange;
+/** A louder path distorts more, so beyond this gain what was learned no longer holds. */
+const MAX_PATH_GAIN = convertDbToPower(3);
+
+/** One region that departs from the others by both limits means another frequency response. */
+const MAX_REGION_RATIO = convertDbToPower(2);
+const REGION_STANDARD_SCORE = 5;
+
+export interface PathMonitor {
+  /** Returns the present gain of the path, relative to when the monitor was created. */
+  getPathGain(): number;
+  /** Returns whether the path is still the one that was learned. */
+  addBlock(block: EchoBlock): boolean;
+  /** Learns the echo anew from the present path gain, for a different sound. */
+  restart(): void;
+}
+
+/** Returns the mean weighted by inverse variance. */
+function combineRatios(ratios: EchoRatio[]): EchoRatio {
+  const variance = 1 / ratios.reduce((sum, ratio) => sum + 1 / ratio.variance, 0);
+  const getMean = (key: 'minRatio' | 'maxRatio'): number =>
+    variance * ratios.reduce((sum, ratio) => sum + ratio[key] / ratio.variance, 0);
+  return { minRatio: getMean('minRatio'), maxRatio: getMean('maxRatio'), variance };
+}
+
+function isConsistent({ minRatio, maxRatio, variance }: EchoRatio, commonRatio: number): boolean {
+  const tolerance = REGION_STANDARD_SCORE * Math.sqrt(variance) * Math.max(1, commonRatio);
+  return (
+    minRatio <= Math.max(commonRatio * MAX_REGION_RATIO, commonRatio + tolerance) &&
+    maxRatio >= Math.min(commonRatio / MAX_REGION_RATIO, commonRatio - tolerance)
+  );
 }
 
 /**
- * Returns a function that reports whether the gain from the output to the direct echo has changed: a hardware
- * volume key, microphone gain control, or a moved phone. Room sound does not bias that gain; it only makes
- * the measurement less precise.
+ * Follows changes of the path that nobody reports. Microphone gain control and a compressing speaker change
+ * only its gain, which is tracked. A moved phone or a much louder speaker makes it another path.
  */
-export function createPathMonitor(): (block: EchoBlock) => boolean {
-  const weightedEchoPowers = [...ZERO_BANDS];
-  const weightedOutputPowers = [...ZERO_BANDS];
-  /** Per region: the sum of the weights, each the inverse variance of one block's gain. */
-  const precisions = REGION_START_INDICES.map(() => 0);
+export function createPathMonitor(): PathMonitor {
+  let echoGains = createEchoGains();
+  let learnedBlockCount = 0;
+  let pathGain = 1;
 
-  function updateRegion({ totalPowers, residualPowers, output }: EchoBlock, regionIndex: number): boolean {
-    const startIndex = REGION_START_INDICES[regionIndex];
-    const endIndex = startIndex + REGION_BAND_COUNT;
-    const degreesOfFreedom = (BAND_EDGES_HZ[endIndex] - BAND_EDGES_HZ[startIndex]) * BLOCK_SECONDS;
-    const residualPower = sumRange(residualPowers, startIndex, endIndex);
-    const totalPower = sumRange(totalPowers, startIndex, endIndex);
-    const outputPower = sumRange(output.maxPowers, startIndex, endIndex);
-    const weight = degreesOfFreedom * (outputPower / totalPower) ** 2;
-
-    let minExpectedPower = 0;
-    let maxExpectedPower = 0;
-    for (let bandIndex = startIndex; bandIndex < endIndex; bandIndex++) {
-      const gain = weightedEchoPowers[bandIndex] / weightedOutputPowers[bandIndex];
-      minExpectedPower += gain * output.minPowers[bandIndex];
-      maxExpectedPower += gain * output.maxPowers[bandIndex];
-      weightedEchoPowers[bandIndex] += weight * (totalPowers[bandIndex] - residualPowers[bandIndex]);
-      weightedOutputPowers[bandIndex] +=
-        (weight * (output.minPowers[bandIndex] + output.maxPowers[bandIndex])) / 2;
-    }
-    const blockVariance = (maxExpectedPower + residualPower) ** 2 / degreesOfFreedom;
-    const tolerance =
-      MIN_STANDARD_SCORE * Math.sqrt(blockVariance + outputPower ** 2 / precisions[regionIndex]);
-    precisions[regionIndex] += weight;
-
-    const echoPower = totalPower - residualPower;
-    const isLouder = echoPower > Math.max(maxExpectedPower * MAX_GAIN_RATIO, maxExpectedPower + tolerance);
-    const isQuieter = echoPower < Math.min(minExpectedPower / MAX_GAIN_RATIO, minExpectedPower - tolerance);
-    return isLouder || isQuieter;
-  }
-
-  return (block) => REGION_START_INDICES.some((_, regionIndex) => updateRegion(block, regionIndex));
+  return {
+    getPathGain: () => pathGain,
+    addBlock(block) {
+      const scaleBlock = (): EchoBlock => ({ ...block, output: scaleOutputRange(block.output, pathGain) });
+      const ratios = echoGains.compare(scaleBlock());
+      let commonRatio = 1;
+      if (ratios.length > 0) {
+        const { minRatio, maxRatio, variance } = combineRatios(ratios);
+        const tolerance = GAIN_STANDARD_SCORE * Math.sqrt(variance);
+        commonRatio = clamp(1, minRatio - tolerance, Math.max(0, maxRatio) + tolerance);
+        pathGain *= commonRatio;
+      }
+      if (learnedBlockCount++ < LEARNING_BLOCK_COUNT) echoGains.learn(scaleBlock());
+      return pathGain <= MAX_PATH_GAIN && ratios.every((ratio) => isConsistent(ratio, commonRatio));
+    },
+    restart() {
+      echoGains = createEchoGains();
+      learnedBlockCount = 0;
+    },
+  };
 }

@@ -1,31 +1,36 @@
-import { type BandValues, getBandMaxima } from '@/dsp/analysis/bandValues';
+import { type BandValues, getBandMaxima, sumRange } from '@/dsp/analysis/bandValues';
 
-const MIN_BURST_BAND_COUNT = 3;
-const MIN_BURST_LIFT_DB = 1;
+/** The target summed over the bands, below which a sound is not a burst: 1 dB in three bands. */
+const MIN_BURST_SIZE_DB = 3;
+
+/** A burst ends when its size falls by this factor, and the next starts when the size rises by it again. */
+const BURST_SIZE_RATIO = 1.5;
 
 /** A burst that starts within this time of the end of the previous one is a repetition. */
 const MAX_REPETITION_GAP_SECONDS = 10;
-const HOLD_SECONDS = 5;
+const HOLD_SECONDS = 8;
 
-/**
- * Returns a function that holds the target of a repeating sound at its maximum over the last 5 s, so that the
- * noise is already up for the next snore. The target of a single sound passes unchanged.
- */
 export function createRepetitionHold(): (targetDb: BandValues, timeSeconds: number) => BandValues {
-  let bursts: { targetDb: BandValues; timeSeconds: number }[] = [];
+  let recentTargets: { targetDb: BandValues; timeSeconds: number }[] = [];
   let lastBurstSeconds = -Infinity;
-  let wasBurst = false;
+  let isBurst = false;
   let isRepeating = false;
+  /** The peak size during a burst, and the lowest size between bursts. */
+  let extremeSizeDb = 0;
 
   return (targetDb, timeSeconds) => {
-    const isBurst = targetDb.filter((liftDb) => liftDb > MIN_BURST_LIFT_DB).length >= MIN_BURST_BAND_COUNT;
-    bursts = bursts.filter((burst) => timeSeconds - burst.timeSeconds < HOLD_SECONDS);
-    if (isBurst) {
-      if (!wasBurst) isRepeating = timeSeconds - lastBurstSeconds <= MAX_REPETITION_GAP_SECONDS;
-      lastBurstSeconds = timeSeconds;
-      bursts.push({ targetDb, timeSeconds });
-    }
-    wasBurst = isBurst;
-    return isRepeating ? getBandMaxima([targetDb, ...bursts.map((burst) => burst.targetDb)]) : targetDb;
+    const sizeDb = sumRange(targetDb);
+    const wasBurst = isBurst;
+    const thresholdDb = wasBurst ? extremeSizeDb / BURST_SIZE_RATIO : extremeSizeDb * BURST_SIZE_RATIO;
+    isBurst = sizeDb > Math.max(MIN_BURST_SIZE_DB, thresholdDb);
+    extremeSizeDb = isBurst ? Math.max(extremeSizeDb, sizeDb) : Math.min(extremeSizeDb, sizeDb);
+    if (isBurst && !wasBurst) isRepeating = timeSeconds - lastBurstSeconds <= MAX_REPETITION_GAP_SECONDS;
+    if (isBurst) lastBurstSeconds = timeSeconds;
+
+    recentTargets = recentTargets.filter((recent) => timeSeconds - recent.timeSeconds < HOLD_SECONDS);
+    if (sizeDb > 0) recentTargets.push({ targetDb, timeSeconds });
+    return isRepeating
+      ? getBandMaxima([targetDb, ...recentTargets.map((recent) => recent.targetDb)])
+      : targetDb;
   };
 }

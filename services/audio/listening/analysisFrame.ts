@@ -1,19 +1,11 @@
 import type { BandValues } from '@/dsp/analysis/bandValues';
-import { getNoisePower } from '@/dsp/analysis/noiseLevel';
+import { MICROPHONE_FLOOR_POWERS } from '@/dsp/analysis/noiseLevel';
 import { BAND_COUNT } from '@/dsp/bands';
 import { convertPowerToDb, SILENCE_DB } from '@/dsp/decibels';
-import type { AnalysisFrame } from '@/types/analysisFrame';
+import type { AnalysisFrame, EstimatorState } from '@/types/analysisFrame';
 import type { OutputMonitor } from '@/types/noiseOutput';
 
 import type { RoomLevels } from './roomModel';
-
-interface FrameInput {
-  output: OutputMonitor;
-  unliftedPowers: BandValues;
-  /** `null` while there is no estimate. */
-  levels: RoomLevels | null;
-  isProbing: boolean;
-}
 
 /** Bands beyond those of `powers` are silent. */
 function convertToLevels(powers: BandValues = []): Float64Array {
@@ -22,30 +14,29 @@ function convertToLevels(powers: BandValues = []): Float64Array {
   return levelsDb;
 }
 
-export function createAnalysisFrame({
-  output,
-  unliftedPowers,
-  levels,
-  isProbing,
-}: FrameInput): AnalysisFrame {
-  const noisePowers = unliftedPowers.map((power, bandIndex) =>
-    getNoisePower(bandIndex, power, levels?.couplingGains[bandIndex] ?? 0),
-  );
-  const roomBandsDb = convertToLevels(levels?.roomPowers);
-  const firstPlayableBandIndex = levels?.firstPlayableBandIndex ?? 0;
-  const noiseBandsDb = convertToLevels(noisePowers);
-  noiseBandsDb.fill(noiseBandsDb[noisePowers.length - 1], noisePowers.length);
+function getEstimatorState(levels: RoomLevels | null, isProbing: boolean): EstimatorState {
+  if (isProbing) return 'probing';
+  return levels === null ? 'settling' : 'ready';
+}
+
+/** `levels` is `null` while there is no estimate. */
+export function createAnalysisFrame(
+  output: OutputMonitor,
+  levels: RoomLevels | null,
+  isProbing: boolean,
+): AnalysisFrame {
+  const isBandLiftable = new Array<boolean>(BAND_COUNT).fill(false);
+  levels?.roomPowers.forEach((roomPower, bandIndex) => {
+    isBandLiftable[bandIndex] = roomPower > 0 && bandIndex >= levels.firstPlayableBandIndex;
+  });
   return {
     t: 1000 * output.getRenderedSeconds(),
-    roomBandsDb,
-    noiseBandsDb,
+    roomBandsDb: convertToLevels(levels?.roomPowers),
+    noiseBandsDb: convertToLevels(levels?.noisePowers ?? MICROPHONE_FLOOR_POWERS),
     gainDb: output.getLiftDb().slice(),
     baselineDb: convertToLevels(levels?.baselinePowers),
-    isBandLiftable: Array.from(
-      roomBandsDb,
-      (roomDb, bandIndex) => roomDb > SILENCE_DB && bandIndex >= firstPlayableBandIndex,
-    ),
-    estimatorState: isProbing ? 'probing' : levels === null ? 'settling' : 'ready',
+    isBandLiftable,
+    estimatorState: getEstimatorState(levels, isProbing),
     isCancellingEcho: levels?.isCancellingEcho ?? false,
   };
 }

@@ -1,5 +1,4 @@
 import { type BandValues, ZERO_BANDS } from '@/dsp/analysis/bandValues';
-import { getNoisePower } from '@/dsp/analysis/noiseLevel';
 import { createProbeSchedule, PROBE_GAIN_DB, PROBE_RAMP_SECONDS } from '@/dsp/analysis/probeSchedule';
 import type { BlockUse } from '@/dsp/analysis/roomEstimator';
 import { convertDbToPower } from '@/dsp/decibels';
@@ -16,11 +15,12 @@ export interface ProbeControl {
   isActive(): boolean;
   setSettings(settings: AdaptiveSettings): void;
   /** Advances a probe by one block, and returns the use of that block. */
-  advance(): BlockUse;
+  advance(isSettled: boolean): BlockUse;
   /** Starts a probe if `levels` call for one and the schedule allows it. */
-  review(levels: RoomLevels, unliftedPowers: BandValues): void;
+  review(levels: RoomLevels): void;
   /** Ends any probe and restores the level. */
   cancel(): void;
+  handleSoundChange(): void;
   /** `isReported`: the system reported the change, so the user is awake and the route may be another one. */
   handlePathChange(isReported: boolean): void;
 }
@@ -67,21 +67,18 @@ export function createProbeControl(output: OutputMonitor, settings: AdaptiveSett
     getGainDb: () => gainDb,
     isActive: schedule.isActive,
     setSettings,
-    advance() {
+    advance(isSettled) {
       // Restoring the level would be a rise during the fade, so the gain stays until the fade is reversed.
       if (output.isFadingOut()) {
         schedule.cancel();
         return 'none';
       }
-      const step = schedule.advance();
+      const step = schedule.advance(isSettled);
       setGainDb(step?.gainDb ?? 0);
-      return step?.use ?? 'history';
+      return isSettled ? (step?.use ?? 'history') : 'none';
     },
-    review({ baselinePowers, couplingGains, isProbed }, unliftedPowers) {
+    review({ baselinePowers, noisePowers, isProbed }) {
       if (!isEnabled || schedule.isActive()) return;
-      const noisePowers = unliftedPowers.map((power, bandIndex) =>
-        getNoisePower(bandIndex, power, couplingGains[bandIndex]),
-      );
       const limits = (confirmedPowers ??= baselinePowers);
       const isAudible = (power: number, bandIndex: number): boolean => power > noisePowers[bandIndex];
       hasSteadySound = baselinePowers.some(isAudible);
@@ -92,6 +89,10 @@ export function createProbeControl(output: OutputMonitor, settings: AdaptiveSett
       if (hasRisen || (isCouplingRequired && !isProbed)) start();
     },
     cancel,
+    handleSoundChange() {
+      schedule.postpone();
+      cancel();
+    },
     handlePathChange(isReported) {
       isCouplingRequired = isReported || hasSteadySound || schedule.isActive();
       cancel();

@@ -55,17 +55,16 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
   return {
     analyseBlock(block) {
       const outputLevels = sampleOutput();
-      const { unliftedPowers } = outputLevels;
-      const use = settlingBlockCount > 0 ? 'none' : probe.advance();
+      const use = probe.advance(settlingBlockCount === 0);
       settlingBlockCount = Math.max(0, settlingBlockCount - 1);
-      if (use !== 'none' && model.detectPathChange(block, outputLevels)) replaceModel(false);
-
-      const levels = model.addBlock(block, outputLevels, settlingBlockCount > 0 ? 'none' : use);
-      if (levels !== null && use === 'history') probe.review(levels, unliftedPowers);
-      return createAnalysisFrame({ output, unliftedPowers, levels, isProbing: probe.isActive() });
+      const result = model.addBlock(block, outputLevels, use);
+      if (result === 'pathChanged') replaceModel(false);
+      const levels = typeof result === 'string' ? null : result;
+      if (levels !== null && use === 'history') probe.review(levels);
+      return createAnalysisFrame(output, levels, probe.isActive());
     },
     handleSoundChange() {
-      probe.cancel();
+      probe.handleSoundChange();
       restart();
     },
     handlePathChange: () => replaceModel(true),

@@ -1,27 +1,27 @@
 import { type BandValues, ZERO_BANDS } from '@/dsp/analysis/bandValues';
-import type { OutputLevels } from '@/dsp/analysis/outputHistory';
+import { getInitialRoomPowers, type PowerMeasurement } from '@/dsp/analysis/initialRoomSound';
+import { getNoisePowers } from '@/dsp/analysis/noiseLevel';
+import { createOutputWindow, type OutputLevels } from '@/dsp/analysis/outputHistory';
 import { getRoomPowers } from '@/dsp/analysis/roomDetection';
 import { type BlockUse, createRoomEstimator } from '@/dsp/analysis/roomEstimator';
 import type { BlockPowers } from '@/dsp/echo/echoCanceller';
 import { createGlitchFilter } from '@/dsp/echo/glitchFilter';
 import { createPathMonitor } from '@/dsp/echo/pathMonitor';
-import { getDistortionPowers, getFirstPlayableBandIndex } from '@/dsp/echo/speakerModel';
+import { createSpeakerModel } from '@/dsp/echo/speakerModel';
 
 export interface RoomLevels {
   roomPowers: BandValues;
   baselinePowers: BandValues;
-  couplingGains: BandValues;
+  noisePowers: BandValues;
   firstPlayableBandIndex: number;
   isProbed: boolean;
   isCancellingEcho: boolean;
 }
 
-/** Everything learned about one acoustic path. A new path needs a new model. */
+/** Everything learned about one acoustic path. Another path needs a new model. */
 export interface RoomModel {
-  /** Takes each block from a settled output, and returns whether the path is no longer the one learned. */
-  detectPathChange(block: BlockPowers, output: OutputLevels): boolean;
-  /** Returns `null` until there is an estimate. */
-  addBlock(block: BlockPowers, output: OutputLevels, use: BlockUse): RoomLevels | null;
+  /** `settling`: there is no estimate yet. `pathChanged`: this model no longer holds. */
+  addBlock(block: BlockPowers, output: OutputLevels, use: BlockUse): RoomLevels | 'settling' | 'pathChanged';
   /** For a change of the sound on the same path. */
   restart(): void;
 }
@@ -34,34 +34,40 @@ export function createRoomModel(): RoomModel {
   const totalEstimator = createRoomEstimator();
   const residualEstimator = createRoomEstimator();
   const filterGlitches = createGlitchFilter();
-  let hasPathChanged = createPathMonitor();
-  let firstPlayableBandIndex = 0;
+  const pathMonitor = createPathMonitor();
+  const addToOutputWindow = createOutputWindow();
+  const speaker = createSpeakerModel();
+  let firstBlock: PowerMeasurement | null = null;
+  let initialRoomPowers: BandValues | null = null;
 
   return {
-    detectPathChange: ({ totalPowers, residualPowers }, output) =>
-      residualPowers !== null && hasPathChanged({ totalPowers, residualPowers, output: output.block }),
-    addBlock({ totalPowers, residualPowers }, output, use) {
-      const total = totalEstimator.addBlock(totalPowers, output, use);
-      const residual = residualEstimator.addBlock(
-        residualPowers && filterGlitches(residualPowers),
-        output,
-        use,
-      );
-      if (total === null) return null;
-
-      let distortionPowers = ZERO_BANDS;
-      if (residual !== null) {
-        const totalGains = total.estimate.couplingGains;
-        distortionPowers = getDistortionPowers(totalGains, residual.estimate.couplingGains, output);
-        firstPlayableBandIndex = getFirstPlayableBandIndex(totalGains);
+    addBlock({ totalPowers, residualPowers }, blockOutput, use) {
+      const filtered = residualPowers && filterGlitches(residualPowers, totalPowers);
+      if (filtered && !filtered.isSuspect && use !== 'none') {
+        const echoBlock = { totalPowers, residualPowers: filtered.powers, output: blockOutput };
+        if (!pathMonitor.addBlock(echoBlock)) return 'pathChanged';
       }
-      const { powers, estimate, isProbed } = residual ?? total;
-      const outputPowers = output.window.maxPowers;
+      const output = addToOutputWindow(blockOutput, pathMonitor.getPathGain());
+      const context = { use, output, initialRoomPowers, distortionPowers: ZERO_BANDS };
+      const total = totalEstimator.addBlock(totalPowers, context);
+      const residual = residualEstimator.addBlock(filtered && filtered.powers, {
+        ...context,
+        distortionPowers: speaker.getDistortionPowers(output),
+      });
+      firstBlock ??= { powers: totalPowers, outputPowers: blockOutput.maxPowers };
+      if (total === null) return 'settling';
+
+      initialRoomPowers ??= getInitialRoomPowers(firstBlock, {
+        powers: total.window.powers,
+        outputPowers: output.minPowers,
+      });
+      if (residual !== null) speaker.update(total.estimate.apparentGains, residual.estimate.apparentGains);
+      const { window, estimate, isProbed } = residual ?? total;
       return {
-        roomPowers: getRoomPowers({ powers, outputPowers, distortionPowers, estimate }),
+        roomPowers: getRoomPowers(window, estimate),
         baselinePowers: estimate.baselinePowers,
-        couplingGains: estimate.couplingGains,
-        firstPlayableBandIndex,
+        noisePowers: getNoisePowers(output.unliftedPowers, estimate.couplingGains),
+        firstPlayableBandIndex: speaker.getFirstPlayableBandIndex(),
         isProbed,
         isCancellingEcho: residual !== null,
       };
@@ -69,7 +75,7 @@ export function createRoomModel(): RoomModel {
     restart() {
       totalEstimator.restart();
       residualEstimator.restart();
-      hasPathChanged = createPathMonitor();
+      pathMonitor.restart();
     },
   };
 }
