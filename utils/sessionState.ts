@@ -4,3 +4,8 @@ import type { SessionState } from '@/types/session';
 export function isSessionActive(state: SessionState): boolean {
   return state === 'starting' || state === 'playing' || state === 'interrupted';
 }
+
+/** Returns whether the session has ended or never began, so that the app holds no audio resource. */
+export function isSessionEnded(state: SessionState): boolean {
+  return state === 'idle' || state === 'stopped';
+}

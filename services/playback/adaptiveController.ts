@@ -2,6 +2,7 @@ import type { AppStores } from '@/stores/appStores';
 import type { SystemStore } from '@/stores/systemStore';
 import type { Adapters } from '@/types/adapters';
 import type { PresetSettings } from '@/types/settings';
+import { pickPresetSettings } from '@/utils/presetSettings';
 import { createRequestTracker } from '@/utils/requestTracker';
 
 import { recordMicrophoneDenial } from './listeningStatus';
@@ -96,8 +97,9 @@ export function createAdaptiveController(
     openSystemSettings() {
       microphonePermission.openSystemSettings().catch(reportError);
     },
-    applyPresetSettings({ colour, tone, volume, adaptiveOn, adaptiveMode, response, maxLiftDb }) {
-      updateSettings({ colour, tone, volume, adaptiveMode, response, maxLiftDb });
+    applyPresetSettings(presetSettings) {
+      const { adaptiveOn, ...otherSettings } = pickPresetSettings(presetSettings);
+      updateSettings(otherSettings);
       setAdaptiveOn(adaptiveOn);
     },
   };

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AppStores } from '@/stores/appStores';
 import type { Adapters, NowPlaying } from '@/types/adapters';
-import { isSessionActive } from '@/utils/sessionState';
+import { isSessionActive, isSessionEnded } from '@/utils/sessionState';
 
 import type { AppServices } from './appServices';
 
@@ -18,7 +18,7 @@ export function connectLockScreen(
 
   function getNowPlaying(): NowPlaying | null {
     const { state, stopAt } = session.getState();
-    if ((state === 'idle' || state === 'stopped') && !isPlayOffered) return null;
+    if (isSessionEnded(state) && !isPlayOffered) return null;
     return {
       isPlaying: state === 'starting' || state === 'playing',
       colour: settings.getState().settings.colour,

@@ -3,12 +3,11 @@ import { resolvePresetConflicts } from '@/stores/presetsStore';
 import { DEFAULT_SETTINGS } from '@/stores/settingsStore';
 import type { Adapters } from '@/types/adapters';
 import type { Unsubscribe } from '@/types/events';
-import type { Settings } from '@/types/settings';
+import type { Preset, Settings } from '@/types/settings';
 import { createCommandQueue } from '@/utils/commandQueue';
-import { isSessionActive } from '@/utils/sessionState';
+import { isSessionEnded } from '@/utils/sessionState';
 
 import { openDocumentFile, type DocumentFile } from './documentFile';
-import type { StoredDocument } from './storedDocument';
 
 /** The longest that a settings change waits in the foreground. A slider drag writes twice a second. */
 export const WRITE_DELAY_MS = 500;
@@ -22,20 +21,9 @@ function mergeSettings(stored: Settings, current: Settings): Settings {
   return { ...stored, ...Object.fromEntries(changedEntries), timerMinutes, timerClockTime };
 }
 
-/** After a failed first read the stores already hold the user's changes, which are kept. */
-function mergeIntoStores(stores: AppStores, document: StoredDocument): void {
-  const unsavedPresets = stores.presets.getState().presets;
-  stores.presets.setState({
-    presets:
-      unsavedPresets.length === 0
-        ? document.presets
-        : resolvePresetConflicts([...document.presets, ...unsavedPresets]),
-  });
-
-  // A late read must not change the sound, start a timer or open the microphone while the user sleeps.
-  if (isSessionActive(stores.session.getState().state)) return;
-  const { settings, updateSettings } = stores.settings.getState();
-  updateSettings(mergeSettings(document.settings, settings));
+/** After a failed first read the store can already hold new presets, which are kept. */
+function mergePresets(stored: readonly Preset[], current: readonly Preset[]): readonly Preset[] {
+  return current.length === 0 ? stored : resolvePresetConflicts([...stored, ...current]);
 }
 
 /** Resolves once the stored document is in the stores or its read has failed, then keeps it saved. Never rejects. */
@@ -46,14 +34,31 @@ export async function connectPersistence(
   const { showNotice, dismissNotice } = stores.notices.getState();
   const enqueue = createCommandQueue();
   let file: DocumentFile | null = null;
+  /** Settings that were read but are not in the store yet. */
+  let pendingSettings: Settings | null = null;
   let isSaveQueued = false;
   let cancelWriteTimer: Unsubscribe | null = null;
 
+  function getMergedSettings(): Settings {
+    const { settings } = stores.settings.getState();
+    return pendingSettings === null ? settings : mergeSettings(pendingSettings, settings);
+  }
+
+  /** A late read must not change the sound, start a timer or open the microphone while the user sleeps. */
+  function applyPendingSettings(): void {
+    if (pendingSettings === null || !isSessionEnded(stores.session.getState().state)) return;
+    const settings = getMergedSettings();
+    pendingSettings = null;
+    stores.settings.getState().updateSettings(settings);
+  }
+
   async function loadDocument(): Promise<void> {
     try {
-      const openedFile = await openDocumentFile(adapters);
-      mergeIntoStores(stores, openedFile.initialDocument);
-      file = openedFile;
+      file = await openDocumentFile(adapters);
+      const stored = file.initialDocument;
+      stores.presets.setState(({ presets }) => ({ presets: mergePresets(stored.presets, presets) }));
+      pendingSettings = stored.settings;
+      applyPendingSettings();
       dismissNotice('storageReadFailed');
     } catch (error) {
       adapters.reportError(error);
@@ -67,9 +72,7 @@ export async function connectPersistence(
     if (file === null) return;
 
     try {
-      const { settings } = stores.settings.getState();
-      const { presets } = stores.presets.getState();
-      await file.writeDocument({ settings, presets });
+      await file.writeDocument({ settings: getMergedSettings(), presets: stores.presets.getState().presets });
       dismissNotice('storageWriteFailed');
     } catch (error) {
       adapters.reportError(error);
@@ -94,6 +97,7 @@ export async function connectPersistence(
   await loadDocument();
   stores.settings.subscribe(scheduleSave);
   stores.presets.subscribe(queueSave);
+  stores.session.subscribe(applyPendingSettings);
   // Leaving the foreground flushes a scheduled write; returning retries a failed read or write.
   stores.system.subscribe(queueSave);
   // Replaces a repaired document, and saves any change made during the read.

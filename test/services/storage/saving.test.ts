@@ -164,14 +164,34 @@ describe('a failed read', () => {
     expect(app.getSettings()).toMatchObject({ timerMinutes: null, timerClockTime: '06:30' });
   });
 
-  it('loads the presets but leaves the sound alone when the retry succeeds during playback', async () => {
-    const app = await launchUnreadable();
-    app.stores.session.setState({ state: 'playing' });
-    app.unreadableKeys.clear();
+  describe('when the retry succeeds during playback', () => {
+    async function retryDuringPlayback() {
+      const app = await launchUnreadable();
+      app.stores.session.setState({ state: 'playing' });
+      app.unreadableKeys.clear();
+      await app.setForeground(false);
+      return app;
+    }
 
-    await app.setForeground(false);
+    it('loads the presets but leaves the sound unchanged', async () => {
+      const app = await retryDuringPlayback();
 
-    expect(getNames(app.getPresets())).toEqual(['Rain']);
-    expect(app.getSettings()).toEqual(DEFAULT_SETTINGS);
+      expect(getNames(app.getPresets())).toEqual(['Rain']);
+      expect(app.getSettings()).toEqual(DEFAULT_SETTINGS);
+    });
+
+    it('keeps the stored settings in the document', async () => {
+      const app = await retryDuringPlayback();
+
+      expect(app.getStoredDocument().settings).toMatchObject({ colour: 'fan', tone: 80, timerMinutes: 30 });
+    });
+
+    it('applies the stored settings once playback has stopped', async () => {
+      const app = await retryDuringPlayback();
+
+      app.stores.session.setState({ state: 'stopped' });
+
+      expect(app.getSettings()).toMatchObject({ colour: 'fan', tone: 80, timerMinutes: 30 });
+    });
   });
 });
