@@ -12,6 +12,11 @@
   outline: none;
 }
 
+/* Unlike CSS, Yoga lets text in a row shrink below its longest word. */
+.framed-app :where([dir='auto']) {
+  min-width: 0;
+}
+
 /* react-native-web draws the platform's switch in the style of Material 2. This gives it the shape of iOS's. */
 .framed-app div:has(> input[role='switch']) {
   width: 51px !important;
