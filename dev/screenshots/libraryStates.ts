@@ -8,6 +8,7 @@ const RAIN_SETTINGS = { colour: 'warmPink', tone: 62, volume: 0.5, adaptiveOn: t
 const LIST_STATE: ScreenState = {
   route: '/presets',
   presets: [
+    createSamplePreset('Night train', { colour: 'deepBrown', tone: 30, volume: 0.7 }),
     createSamplePreset('Afternoon nap', { colour: 'white', tone: 70, volume: 0.3 }),
     createSamplePreset('Hotel room', { colour: 'fan', tone: 80, volume: 0.55 }),
     createSamplePreset('Snoring', { volume: 0.6, adaptiveOn: true, maxLiftDb: 9 }),

@@ -7,7 +7,13 @@ export const PLAYER_STATES: ScreenStates = {
   'player-starting': { conditions: { output: 'hangs' }, prepare: ({ pressControl }) => pressControl('Play') },
   'player-playing': { isPlaying: true },
   'player-lifting': LIFTING_STATE,
-  'player-fading-out': { isPlaying: true, prepare: ({ pressControl }) => pressControl('Stop') },
+  'player-fading-out': {
+    isPlaying: true,
+    async prepare({ advanceClock, pressControl }) {
+      await advanceClock(MS_PER_MINUTE);
+      await pressControl('Stop');
+    },
+  },
   'player-timer-fade': {
     settings: { timerMinutes: 15 },
     isPlaying: true,
