@@ -15,8 +15,12 @@ export function createBandValues<Value>(getValue: (bandIndex: number) => Value):
 
 export const ZERO_BANDS: BandValues = createBandValues(() => 0);
 
+export const BANDWIDTHS_HZ: BandValues = createBandValues(
+  (bandIndex) => BAND_EDGES_HZ[bandIndex + 1] - BAND_EDGES_HZ[bandIndex],
+);
+
 /** Returns the sum of `values` from `startIndex` up to, but excluding, `endIndex`. */
-export function sumRange(values: readonly number[], startIndex = 0, endIndex = values.length): number {
+export function sumRange(values: ArrayLike<number>, startIndex = 0, endIndex = values.length): number {
   let sum = 0;
   for (let index = startIndex; index < endIndex; index++) sum += values[index];
   return sum;
@@ -32,7 +36,7 @@ export function smoothBands(values: BandValues): number[] {
 }
 
 /** Sums bins into bands. A bin on a band edge is split by overlap, so a band narrower than a bin has a value. */
-export function groupBinsIntoBands(binPowers: readonly number[]): number[] {
+export function groupBinsIntoBands(binPowers: Float64Array): number[] {
   return createBandValues((bandIndex) => {
     // Bin k spans the positions k to k + 1.
     const startPosition = BAND_EDGES_HZ[bandIndex] / BIN_WIDTH_HZ + 0.5;
@@ -46,16 +50,30 @@ export function groupBinsIntoBands(binPowers: readonly number[]): number[] {
 }
 
 export function getBandMeans(rows: readonly BandValues[]): number[] {
-  const sums = rows.reduce((total, row) => total.map((sum, bandIndex) => sum + row[bandIndex]));
-  return sums.map((sum) => sum / rows.length);
+  const means = new Array<number>(rows[0].length).fill(0);
+  for (const row of rows) {
+    for (let index = 0; index < means.length; index++) means[index] += row[index] / rows.length;
+  }
+  return means;
 }
 
-export function getBandMaxima(rows: readonly BandValues[]): BandValues {
-  return rows.reduce((maxima, row) => maxima.map((maximum, bandIndex) => Math.max(maximum, row[bandIndex])));
+/** Returns each band's maximum if `sign` is 1, and its minimum if it is -1. */
+function getBandExtremes(rows: readonly BandValues[], sign: 1 | -1): number[] {
+  const extremes = rows[0].slice();
+  for (const row of rows.slice(1)) {
+    for (let index = 0; index < extremes.length; index++) {
+      if (sign * (row[index] - extremes[index]) > 0) extremes[index] = row[index];
+    }
+  }
+  return extremes;
 }
 
-export function getBandMinima(rows: readonly BandValues[]): BandValues {
-  return rows.reduce((minima, row) => minima.map((minimum, bandIndex) => Math.min(minimum, row[bandIndex])));
+export function getBandMaxima(rows: readonly BandValues[]): number[] {
+  return getBandExtremes(rows, 1);
+}
+
+export function getBandMinima(rows: readonly BandValues[]): number[] {
+  return getBandExtremes(rows, -1);
 }
 
 /** Appends `item` and removes the oldest items beyond `capacity`. */

@@ -18,7 +18,7 @@ const WINDOW_ENERGY = SEGMENT_LENGTH - 2 * TAPER_LENGTH * (1 - 3 / 8);
 export const BIN_POWER_SCALE = 1 / (FFT_SIZE * WINDOW_ENERGY);
 
 /** The transforms of a block's two halves, as interleaved real and imaginary parts. */
-export type BlockSpectrum = readonly [number[], number[]];
+export type BlockSpectrum = readonly [Float64Array, Float64Array];
 
 export function allocateBlockSpectrum(pool: BufferPool): BlockSpectrum {
   return [pool.allocate(2 * FFT_SIZE), pool.allocate(2 * FFT_SIZE)];
@@ -27,7 +27,7 @@ export function allocateBlockSpectrum(pool: BufferPool): BlockSpectrum {
 /** Returns a function that writes the spectrum of `block` to `spectrum`. */
 export function createBlockTransform(
   pool: BufferPool,
-): (block: readonly number[], spectrum: BlockSpectrum) => void {
+): (block: Float64Array, spectrum: BlockSpectrum) => void {
   const fft = new FFT(FFT_SIZE);
   const segment = pool.allocate(FFT_SIZE);
   const taper = Array.from(
@@ -38,7 +38,7 @@ export function createBlockTransform(
   return (block, spectrum) => {
     spectrum.forEach((segmentSpectrum, segmentIndex) => {
       const startIndex = segmentIndex * SEGMENT_LENGTH;
-      for (let index = 0; index < SEGMENT_LENGTH; index++) segment[index] = block[startIndex + index];
+      segment.set(block.subarray(startIndex, startIndex + SEGMENT_LENGTH));
       for (let index = 0; index < TAPER_LENGTH; index++) {
         segment[index] *= taper[index];
         segment[SEGMENT_LENGTH - 1 - index] *= taper[index];
@@ -49,7 +49,7 @@ export function createBlockTransform(
 }
 
 /** Writes each bin's power, averaged over the block, to `binPowers`. */
-export function computeBinPowers([first, second]: BlockSpectrum, binPowers: number[]): void {
+export function computeBinPowers([first, second]: BlockSpectrum, binPowers: Float64Array): void {
   for (let bin = 0; bin < ANALYSED_BIN_COUNT; bin++) {
     const firstReal = first[2 * bin];
     const firstImaginary = first[2 * bin + 1];

@@ -1,15 +1,14 @@
 /** Owns every buffer that holds microphone samples or their transform, so that one call erases them all. */
 export interface BufferPool {
-  /** Returns zeros in a plain array, which Hermes indexes about twice as fast as a typed array. */
-  allocate(length: number): number[];
+  allocate(length: number): Float64Array;
   clear(): void;
 }
 
 export function createBufferPool(): BufferPool {
-  const buffers: number[][] = [];
+  const buffers: Float64Array[] = [];
   return {
     allocate(length) {
-      const buffer = new Array<number>(length).fill(0);
+      const buffer = new Float64Array(length);
       buffers.push(buffer);
       return buffer;
     },

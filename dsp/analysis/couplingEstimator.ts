@@ -13,7 +13,8 @@ const BLOCKS_PER_ENTRY = getBlockCount(1);
 export interface MeasuredWindow {
   powers: BandValues;
   output: OutputLevels;
-  distortionPowers: BandValues;
+  /** An upper bound of our own noise that is not proportional to the output, such as distortion. */
+  unmodelledPowers: BandValues;
 }
 
 /** The quietest level of the last 30 s, divided between our own noise and steady room sound. */
@@ -49,10 +50,10 @@ export function subtractEcho(measuredPower: number, outputPower: number, couplin
   return Math.max(0, measuredPower - couplingGain * outputPower);
 }
 
-/** Returns what `window` holds in one band besides our own noise and its distortion. */
+/** Returns what `window` holds in one band besides our own noise. */
 export function getRoomPower(window: MeasuredWindow, bandIndex: number, couplingGain: number): number {
-  const undistortedPower = window.powers[bandIndex] - window.distortionPowers[bandIndex];
-  return subtractEcho(undistortedPower, window.output.maxPowers[bandIndex], couplingGain);
+  const linearPower = window.powers[bandIndex] - window.unmodelledPowers[bandIndex];
+  return subtractEcho(linearPower, window.output.maxPowers[bandIndex], couplingGain);
 }
 
 /** Returns the power of second-order distortion relative to each band's own power, up to a constant. */

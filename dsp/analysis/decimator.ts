@@ -8,7 +8,7 @@ const SECOND_SECTION = { b1: -0.62870812, a1: -1.18644811, a2: 0.85517075 };
 const FILTER_GAIN = 0.03518963;
 
 /** `block` is overwritten after the call. `pendingSampleCount` input samples follow it in the same chunk. */
-export type BlockListener = (block: readonly number[], pendingSampleCount: number) => void;
+export type BlockListener = (block: Float64Array, pendingSampleCount: number) => void;
 
 /** Returns a function that converts 48 kHz chunks of any length to 16 kHz blocks of 250 ms. */
 export function createDecimator(pool: BufferPool, onBlock: BlockListener): (samples: Float32Array) => void {
@@ -36,7 +36,7 @@ export function createDecimator(pool: BufferPool, onBlock: BlockListener): (samp
       v2 = v1;
       v1 = v;
     }
-    filterState.splice(0, 4, u1, u2, v1, v2);
+    filterState.set([u1, u2, v1, v2]);
     inputCount += endIndex - startIndex;
   }
 

@@ -3,7 +3,7 @@ import { BAND_CENTERS_HZ } from '@/dsp/bands';
 import { type BandValues, createBandValues } from './bandValues';
 
 const MIN_MARGIN = 1.55;
-const MARGIN_AT_1_HZ = 24;
+const MARGIN_AT_1_HZ = 23;
 
 /**
  * The factor by which the measured power must exceed the expected power to count as room sound. The power

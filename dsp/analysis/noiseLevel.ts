@@ -1,17 +1,14 @@
-import { BAND_EDGES_HZ } from '@/dsp/bands';
 import { convertDbToPower } from '@/dsp/decibels';
 import { SAMPLE_RATE_HZ } from '@/types/audioFormat';
 
-import { type BandValues, createBandValues } from './bandValues';
+import { type BandValues, BANDWIDTHS_HZ } from './bandValues';
 
 /** The coupling assumed where the microphone hears less than this of our noise, as with headphones. */
 const MIN_COUPLING_GAIN = convertDbToPower(-35);
 
 /** White noise at -78 dBFS: a little above a microphone's own noise, which is not room sound. */
-export const MICROPHONE_FLOOR_POWERS: BandValues = createBandValues(
-  (bandIndex) =>
-    (convertDbToPower(-78) * (BAND_EDGES_HZ[bandIndex + 1] - BAND_EDGES_HZ[bandIndex])) /
-    (SAMPLE_RATE_HZ / 2),
+export const MICROPHONE_FLOOR_POWERS: BandValues = BANDWIDTHS_HZ.map(
+  (bandwidthHz) => (convertDbToPower(-78) * bandwidthHz) / (SAMPLE_RATE_HZ / 2),
 );
 
 /** Returns the level of the unlifted noise on the microphone's scale, to which room sound is compared. */

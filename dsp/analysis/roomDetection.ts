@@ -4,12 +4,12 @@ import { MICROPHONE_FLOOR_POWERS } from './noiseLevel';
 
 /** Returns, per band, the measured power over the power expected if nothing in the room has changed. */
 function getExcessRatios(window: MeasuredWindow, estimate: CouplingEstimate): number[] {
-  const { powers, output, distortionPowers } = window;
+  const { powers, output, unmodelledPowers } = window;
   const { apparentGains, couplingGains, baselinePowers } = estimate;
   return powers.map((power, bandIndex) => {
     const outputPower = output.maxPowers[bandIndex];
     const modelledPower =
-      couplingGains[bandIndex] * outputPower + baselinePowers[bandIndex] + distortionPowers[bandIndex];
+      couplingGains[bandIndex] * outputPower + baselinePowers[bandIndex] + unmodelledPowers[bandIndex];
     return power / Math.max(modelledPower, apparentGains[bandIndex] * outputPower);
   });
 }

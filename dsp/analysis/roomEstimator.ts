@@ -10,9 +10,9 @@ export type BlockUse = 'history' | 'probeLow' | 'probeHigh' | 'none';
 
 export interface BlockContext {
   use: BlockUse;
-  /** The output and its distortion in the 1 s window that the block completes. */
+  /** This and `unmodelledPowers` are for the 1 s window that the block completes. */
   output: OutputLevels;
-  distortionPowers: BandValues;
+  unmodelledPowers: BandValues;
   /** Steady sound that was in the room before the output started. */
   initialRoomPowers: BandValues | null;
 }
@@ -61,13 +61,13 @@ export function createRoomEstimator(): RoomEstimator {
   }
 
   return {
-    addBlock(blockPowers, { use, output, distortionPowers, initialRoomPowers }) {
+    addBlock(blockPowers, { use, output, unmodelledPowers, initialRoomPowers }) {
       if (use === 'history') finishProbe();
       if (blockPowers === null) windowBlocks = [];
       else pushBounded(windowBlocks, blockPowers, WINDOW_BLOCK_COUNT);
       if (windowBlocks.length < WINDOW_BLOCK_COUNT) return null;
 
-      const window = { powers: getBandMeans(windowBlocks), output, distortionPowers };
+      const window = { powers: getBandMeans(windowBlocks), output, unmodelledPowers };
       if (use === 'history') addToHistory(window, initialRoomPowers);
       else if (use !== 'none') probeWindows[use].push(window);
       const estimate = coupling.getEstimate();

@@ -16,7 +16,7 @@ export interface BlockPowers {
 }
 
 export interface EchoCanceller {
-  measureBlock(block: readonly number[], position: BlockPosition): BlockPowers;
+  measureBlock(block: Float64Array, position: BlockPosition): BlockPowers;
   /** Ends any wait between delay searches. */
   retrySearch(): void;
 }

@@ -70,7 +70,7 @@ function getGroupResidual({ microphone, firstTap, secondTap }: EchoFitInput, sta
  * Writes to `residualPowers` the microphone power per bin that the references do not explain. The fit is made
  * afresh in each block and never stored, so it needs no step size, double-talk detector or drift estimate.
  */
-export function computeResidualPowers(input: EchoFitInput, residualPowers: number[]): void {
+export function computeResidualPowers(input: EchoFitInput, residualPowers: Float64Array): void {
   const scale = (BIN_POWER_SCALE * RESIDUAL_CORRECTION) / GROUP_BIN_COUNT;
   for (let startBin = 0; startBin < ANALYSED_BIN_COUNT; startBin += GROUP_BIN_COUNT) {
     const binPower = scale * getGroupResidual(input, startBin);

@@ -15,35 +15,28 @@ export type SourceBlockReader = (blockIndex: number) => Float32Array | undefined
 export function createReferenceReader(
   pool: BufferPool,
   getSourceBlock: SourceBlockReader,
-): (startIndex: number) => readonly number[] {
-  const silence: readonly number[] = pool.allocate(ANALYSIS_BLOCK_LENGTH);
-  const slots = Array.from({ length: SLOT_COUNT }, () => ({ blockIndex: -1, samples: silence }));
-  const reference = pool.allocate(ANALYSIS_BLOCK_LENGTH);
-  let decimatedSamples = silence;
-  const decimate = createDecimator(pool, (block) => {
-    decimatedSamples = block.slice();
-  });
+): (startIndex: number) => Float64Array {
+  const allocateBlock = (): Float64Array => pool.allocate(ANALYSIS_BLOCK_LENGTH);
+  const slots = Array.from({ length: SLOT_COUNT }, () => ({ blockIndex: -1, samples: allocateBlock() }));
+  const silence = allocateBlock();
+  const reference = allocateBlock();
+  let slot = slots[0];
+  const decimate = createDecimator(pool, (block) => slot.samples.set(block));
 
-  function getBlock(blockIndex: number): readonly number[] {
+  function getBlock(blockIndex: number): Float64Array {
     const sourceBlock = getSourceBlock(blockIndex);
     if (sourceBlock === undefined) return silence;
-    const slot = slots[blockIndex % SLOT_COUNT];
-    if (slot.blockIndex !== blockIndex) {
-      decimate(sourceBlock);
-      slot.blockIndex = blockIndex;
-      slot.samples = decimatedSamples;
-    }
+    slot = slots[blockIndex % SLOT_COUNT];
+    if (slot.blockIndex !== blockIndex) decimate(sourceBlock);
+    slot.blockIndex = blockIndex;
     return slot.samples;
   }
 
   return (startIndex) => {
     const blockIndex = Math.floor(startIndex / ANALYSIS_BLOCK_LENGTH);
     const offset = startIndex - blockIndex * ANALYSIS_BLOCK_LENGTH;
-    const firstLength = ANALYSIS_BLOCK_LENGTH - offset;
-    const first = getBlock(blockIndex);
-    const second = getBlock(blockIndex + 1);
-    for (let index = 0; index < firstLength; index++) reference[index] = first[offset + index];
-    for (let index = 0; index < offset; index++) reference[firstLength + index] = second[index];
+    reference.set(getBlock(blockIndex).subarray(offset));
+    reference.set(getBlock(blockIndex + 1).subarray(0, offset), ANALYSIS_BLOCK_LENGTH - offset);
     return reference;
   };
 }

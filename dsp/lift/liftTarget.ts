@@ -1,9 +1,11 @@
-import { createBandValues, smoothBands } from '@/dsp/analysis/bandValues';
+import { type BandValues, BANDWIDTHS_HZ, createBandValues, smoothBands } from '@/dsp/analysis/bandValues';
 import type { AnalysisFrame } from '@/types/analysisFrame';
 import type { AdaptiveSettings } from '@/types/settings';
 
 /** Sound this far below the noise is inaudible. */
-const INAUDIBLE_BELOW_NOISE_DB = 10;
+const INAUDIBLE_BELOW_NOISE_DB = 12;
+
+const MAX_FALL_DB_PER_HZ = 0.024;
 
 /** Changes mode: max(0, room - baseline - 3 dB). */
 export function getChangesExcessDb(roomDb: number, baselineDb: number): number {
@@ -25,6 +27,18 @@ export function getBandLiftDb(excessDb: number, maxLiftDb: number): number {
   return Math.min(maxLiftDb, excessDb);
 }
 
+/**
+ * Limits the fall of the lift toward higher bands to 24 dB per kilohertz. Detection is least sensitive in the
+ * bass, where it often finds only the peak of a sound whose harmonics are audible too.
+ */
+export function extendUpward(liftsDb: BandValues): number[] {
+  let limitDb = 0;
+  return liftsDb.map((liftDb, bandIndex) => {
+    limitDb = Math.max(liftDb, limitDb - MAX_FALL_DB_PER_HZ * BANDWIDTHS_HZ[bandIndex]);
+    return limitDb;
+  });
+}
+
 /** Returns the lift that `frame` calls for in each analysed band, smoothed over +-2 bands. */
 export function getTargetLiftDb(
   { roomBandsDb, noiseBandsDb, baselineDb, isBandLiftable }: AnalysisFrame,
@@ -40,5 +54,5 @@ export function getTargetLiftDb(
         : getAllSoundExcessDb(roomDb, noiseDb);
     return getBandLiftDb(Math.min(excessDb, getAudibilityLimitDb(roomDb, noiseDb)), maxLiftDb);
   });
-  return smoothBands(bandLiftsDb);
+  return smoothBands(extendUpward(bandLiftsDb));
 }

@@ -1,4 +1,5 @@
 import { type BandValues, getBandMaxima, sumRange } from '@/dsp/analysis/bandValues';
+import type { ResponseSpeed } from '@/types/settings';
 
 /** The target summed over the bands, below which a sound is not a burst: 1 dB in three bands. */
 const MIN_BURST_SIZE_DB = 3;
@@ -7,10 +8,19 @@ const MIN_BURST_SIZE_DB = 3;
 const BURST_SIZE_RATIO = 1.5;
 
 /** A burst that starts within this time of the end of the previous one is a repetition. */
-const MAX_REPETITION_GAP_SECONDS = 10;
-const HOLD_SECONDS = 8;
+const MAX_REPETITION_GAP_SECONDS = 20;
 
-export function createRepetitionHold(): (targetDb: BandValues, timeSeconds: number) => BandValues {
+/** Each is longer than the pause between two snores. */
+const HOLD_SECONDS: Record<ResponseSpeed, number> = { gentle: 12, balanced: 10, fast: 6 };
+
+/** Takes each frame's target, and returns the target to follow. */
+export type RepetitionHold = (targetDb: BandValues, timeSeconds: number) => BandValues;
+
+/**
+ * Holds the target of a repeating sound at its recent maximum, so that the noise is already up for the next
+ * snore. The target of a single sound passes unchanged.
+ */
+export function createRepetitionHold(response: ResponseSpeed): RepetitionHold {
   let recentTargets: { targetDb: BandValues; timeSeconds: number }[] = [];
   let lastBurstSeconds = -Infinity;
   let isBurst = false;
@@ -27,9 +37,11 @@ export function createRepetitionHold(): (targetDb: BandValues, timeSeconds: numb
     if (isBurst && !wasBurst) isRepeating = timeSeconds - lastBurstSeconds <= MAX_REPETITION_GAP_SECONDS;
     if (isBurst) lastBurstSeconds = timeSeconds;
 
-    recentTargets = recentTargets.filter((recent) => timeSeconds - recent.timeSeconds < HOLD_SECONDS);
+    recentTargets = recentTargets.filter(
+      (recent) => timeSeconds - recent.timeSeconds < HOLD_SECONDS[response],
+    );
     if (sizeDb > 0) recentTargets.push({ targetDb, timeSeconds });
-    return isRepeating
+    return isRepeating && recentTargets.length > 0
       ? getBandMaxima([targetDb, ...recentTargets.map((recent) => recent.targetDb)])
       : targetDb;
   };

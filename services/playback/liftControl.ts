@@ -3,7 +3,7 @@ import { type BandValues, ZERO_BANDS } from '@/dsp/analysis/bandValues';
 import { BAND_COUNT } from '@/dsp/bands';
 import { smoothLiftDb } from '@/dsp/lift/liftSmoothing';
 import { getBandLiftDb, getTargetLiftDb } from '@/dsp/lift/liftTarget';
-import { createRepetitionHold } from '@/dsp/lift/repetitionHold';
+import { createRepetitionHold, type RepetitionHold } from '@/dsp/lift/repetitionHold';
 import type { AppStores } from '@/stores/appStores';
 import type { AnalysisFrame } from '@/types/analysisFrame';
 import type { AudioEngine } from '@/types/audioEngine';
@@ -22,9 +22,11 @@ export function connectLiftControl(
   { settings, session }: Pick<AppStores, 'settings' | 'session'>,
 ): void {
   let liftDb = ZERO_BANDS;
-  let holdTarget = createRepetitionHold();
+  let holdTarget: RepetitionHold | null = null;
   /** Counts down from the last frame, through the hold and then the decay. */
   let ticksUntilFlat = 0;
+
+  const isFlat = (): boolean => !liftDb.some((bandLiftDb) => bandLiftDb > 0);
 
   function setLift(nextLiftDb: BandValues): void {
     if (nextLiftDb.every((bandLiftDb, bandIndex) => bandLiftDb === liftDb[bandIndex])) return;
@@ -40,12 +42,14 @@ export function connectLiftControl(
     if (!adaptiveOn || SILENT_STATES.includes(state)) return;
     ticksUntilFlat = HOLD_TICK_COUNT + DECAY_TICK_COUNT - 1;
     if (frame.estimatorState === 'probing') return;
-    if (frame.estimatorState === 'settling') holdTarget = createRepetitionHold();
+    if (frame.estimatorState === 'settling') holdTarget = null;
 
     const isReady = frame.estimatorState === 'ready';
     const hasSound = isReady && frame.isBandLiftable.includes(true);
     const frameTargetDb = hasSound ? getTargetLiftDb(frame, { adaptiveMode, maxLiftDb }) : ZERO_BANDS;
+    holdTarget ??= createRepetitionHold(response);
     const targetDb = holdTarget(frameTargetDb, frame.t / 1000);
+    if (targetDb === ZERO_BANDS && isFlat()) return;
     const canRise = state !== 'fadingOut' && !isTimerFading;
     setLift(
       liftDb.map((bandLiftDb, bandIndex) => {
@@ -62,7 +66,7 @@ export function connectLiftControl(
 
   function startDecay(): void {
     ticksUntilFlat = Math.min(ticksUntilFlat, DECAY_TICK_COUNT);
-    holdTarget = createRepetitionHold();
+    holdTarget = null;
   }
 
   function reset(): void {
@@ -79,10 +83,12 @@ export function connectLiftControl(
   session.subscribe(({ state }, previous) => {
     if (state !== previous.state && SILENT_STATES.includes(state)) reset();
   });
-  settings.subscribe(({ settings: { adaptiveOn, adaptiveMode, maxLiftDb } }, { settings: previous }) => {
-    if (previous.adaptiveOn && !adaptiveOn) startDecay();
-    if (adaptiveMode !== previous.adaptiveMode) holdTarget = createRepetitionHold();
-    if (maxLiftDb < previous.maxLiftDb)
-      setLift(liftDb.map((bandLiftDb) => getBandLiftDb(bandLiftDb, maxLiftDb)));
-  });
+  settings.subscribe(
+    ({ settings: { adaptiveOn, adaptiveMode, response, maxLiftDb } }, { settings: previous }) => {
+      if (previous.adaptiveOn && !adaptiveOn) startDecay();
+      if (adaptiveMode !== previous.adaptiveMode || response !== previous.response) holdTarget = null;
+      if (maxLiftDb < previous.maxLiftDb)
+        setLift(liftDb.map((bandLiftDb) => getBandLiftDb(bandLiftDb, maxLiftDb)));
+    },
+  );
 }

@@ -44,7 +44,7 @@ export function createRoomListener({ output, settings, onFrame }: RoomListenerOp
   let blockIndex = -1;
   let isDisposed = false;
 
-  function handleBlock(block: readonly number[], pendingSampleCount: number): void {
+  function handleBlock(block: Float64Array, pendingSampleCount: number): void {
     blockIndex++;
     const renderedSeconds = output.getRenderedSeconds();
     if (measureBacklog(renderedSeconds) > MAX_BACKLOG_SECONDS || renderedSeconds === 0 || isDisposed) return;

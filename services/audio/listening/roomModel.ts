@@ -1,4 +1,5 @@
 import { type BandValues, ZERO_BANDS } from '@/dsp/analysis/bandValues';
+import type { CouplingEstimate } from '@/dsp/analysis/couplingEstimator';
 import { getInitialRoomPowers, type PowerMeasurement } from '@/dsp/analysis/initialRoomSound';
 import { getNoisePowers } from '@/dsp/analysis/noiseLevel';
 import { createOutputWindow, type OutputLevels } from '@/dsp/analysis/outputHistory';
@@ -37,6 +38,7 @@ export function createRoomModel(): RoomModel {
   const pathMonitor = createPathMonitor();
   const addToOutputWindow = createOutputWindow();
   const speaker = createSpeakerModel();
+  let residualEstimate: CouplingEstimate | null = null;
   let firstBlock: PowerMeasurement | null = null;
   let initialRoomPowers: BandValues | null = null;
 
@@ -48,11 +50,11 @@ export function createRoomModel(): RoomModel {
         if (!pathMonitor.addBlock(echoBlock)) return 'pathChanged';
       }
       const output = addToOutputWindow(blockOutput, pathMonitor.getPathGain());
-      const context = { use, output, initialRoomPowers, distortionPowers: ZERO_BANDS };
+      const context = { use, output, initialRoomPowers, unmodelledPowers: ZERO_BANDS };
       const total = totalEstimator.addBlock(totalPowers, context);
       const residual = residualEstimator.addBlock(filtered && filtered.powers, {
         ...context,
-        distortionPowers: speaker.getDistortionPowers(output),
+        unmodelledPowers: filtered ? speaker.getUnmodelledPowers(output) : ZERO_BANDS,
       });
       firstBlock ??= { powers: totalPowers, outputPowers: blockOutput.maxPowers };
       if (total === null) return 'settling';
@@ -61,7 +63,14 @@ export function createRoomModel(): RoomModel {
         powers: total.window.powers,
         outputPowers: output.minPowers,
       });
-      if (residual !== null) speaker.update(total.estimate.apparentGains, residual.estimate.apparentGains);
+      if (residual !== null && residual.estimate !== residualEstimate) {
+        residualEstimate = residual.estimate;
+        const gains = {
+          totalGains: total.estimate.apparentGains,
+          residualGains: residualEstimate.apparentGains,
+        };
+        speaker.update(gains, residual.window);
+      }
       const { window, estimate, isProbed } = residual ?? total;
       return {
         roomPowers: getRoomPowers(window, estimate),

@@ -1,0 +1,88 @@
+import { type BandValues, createBandValues, sumRange, ZERO_BANDS } from '@/dsp/analysis/bandValues';
+import type { MeasuredWindow } from '@/dsp/analysis/couplingEstimator';
+import { DETECTION_MARGINS } from '@/dsp/analysis/detectionMargins';
+import type { OutputLevels } from '@/dsp/analysis/outputHistory';
+import { convertDbToPower } from '@/dsp/decibels';
+
+import { createDistortionSpectrum, getDistortionPeakFactor } from './distortionSpectrum';
+
+/** The worst speaker assumed has this distortion up to the reference output, and more in proportion above it. */
+const MAX_DISTORTION_RATIO = convertDbToPower(-22.5);
+const REFERENCE_OUTPUT_POWER = convertDbToPower(-31);
+
+/** A window cannot show that the distortion is below this share of the linear residual. */
+const MIN_MEASURABLE_SHARE = 0.2;
+
+/** Each update relaxes the learned bound by this factor, so that one low measurement does not last all night. */
+const RELAXATION_FACTOR = 1.005;
+
+/** The apparent gains of the microphone before and after echo cancellation. */
+export interface EchoPathGains {
+  totalGains: BandValues;
+  residualGains: BandValues;
+}
+
+export interface DistortionModel {
+  /** Takes a window of the residual, once a second. */
+  update(gains: EchoPathGains, window: MeasuredWindow): void;
+  /** Returns an upper bound of the distortion, beyond the part that the residual gains already predict. */
+  getPowers(output: OutputLevels): BandValues;
+}
+
+/**
+ * The canceller cannot remove the speaker's distortion, which grows with the square of the output and spreads
+ * to bands that are not lifted. Taken for room sound, it would call for yet more lift. The model starts from
+ * the worst speaker, and lowers each band's bound when a lifted window turns out to hold less.
+ */
+export function createDistortionModel(): DistortionModel {
+  const getSpectrum = createDistortionSpectrum();
+  let distortionRatios: BandValues = createBandValues(() => MAX_DISTORTION_RATIO);
+  /** The part of each residual gain that may be distortion. */
+  let distortionGains = ZERO_BANDS;
+  let unlifted: { spectrum: BandValues; totalPower: number; peakFactor: number } | null = null;
+
+  /** Returns the output powers at which a linear path would grow as much as the distortion of `powers` does. */
+  function getEquivalentPowers(powers: BandValues, unliftedPowers: BandValues): BandValues {
+    if (unlifted === null) return powers;
+    const { spectrum, totalPower } = unlifted;
+    // Fan's wobble and the path gain have changed the unlifted level since `spectrum` was computed.
+    const levelCorrection = (totalPower / sumRange(unliftedPowers)) ** 2;
+    return getSpectrum(powers).map(
+      (power, index) => (unliftedPowers[index] * levelCorrection * power) / spectrum[index],
+    );
+  }
+
+  return {
+    update({ totalGains, residualGains }, { powers, output: { unliftedPowers, minPowers } }) {
+      const totalPower = sumRange(unliftedPowers);
+      const spectrum = getSpectrum(unliftedPowers);
+      const peakFactor = getDistortionPeakFactor(unliftedPowers);
+      unlifted = { spectrum, totalPower, peakFactor };
+      const scale = 1 / Math.min(totalPower, REFERENCE_OUTPUT_POWER);
+      const gainsPerRatio = spectrum.map(
+        (power, index) => (totalGains[index] * scale * power) / unliftedPowers[index],
+      );
+
+      distortionRatios = getEquivalentPowers(minPowers, unliftedPowers).map((equivalentPower, index) => {
+        const relaxedRatio = Math.min(MAX_DISTORTION_RATIO, RELAXATION_FACTOR * distortionRatios[index]);
+        if (equivalentPower < 2 * minPowers[index]) return relaxedRatio;
+        const linearPower = residualGains[index] * minPowers[index];
+        const maxMeanPower = powers[index] * Math.sqrt(Math.max(peakFactor, DETECTION_MARGINS[index]));
+        const maxDistortionPower = Math.max(maxMeanPower - linearPower, MIN_MEASURABLE_SHARE * linearPower);
+        const powerPerRatio = (equivalentPower - minPowers[index]) * gainsPerRatio[index];
+        return Math.min(relaxedRatio, maxDistortionPower / powerPerRatio);
+      });
+      distortionGains = gainsPerRatio.map((gain, index) =>
+        Math.min(residualGains[index], gain * distortionRatios[index]),
+      );
+    },
+    getPowers({ unliftedPowers, maxPowers }) {
+      const peakFactor = unlifted?.peakFactor ?? 1;
+      return getEquivalentPowers(maxPowers, unliftedPowers).map((equivalentPower, index) => {
+        // The detection margin already covers that much of the fluctuation.
+        const peakPower = equivalentPower * Math.max(1, peakFactor / DETECTION_MARGINS[index]);
+        return distortionGains[index] * Math.max(0, peakPower - maxPowers[index]);
+      });
+    },
+  };
+}
