@@ -28,6 +28,7 @@ export function getProbedCoupling(
     const outputStep = high.outputPowers[bandIndex] - low.outputPowers[bandIndex];
     if (outputStep <= 0 || lowPower > highPower * DETECTION_MARGINS[bandIndex]) return Infinity;
     const previousGain = previousGains?.[bandIndex] ?? Infinity;
-    return Math.max((highPower - lowPower) / outputStep, previousGain === Infinity ? 0 : previousGain);
+    const slope = (highPower - lowPower) / outputStep;
+    return Math.max(slope, previousGain === Infinity ? 0 : previousGain);
   });
 }

@@ -2,7 +2,6 @@ import { getBlockCount } from './analysisFormat';
 import type { BlockUse } from './roomEstimator';
 
 export const PROBE_GAIN_DB = -6;
-export const PROBE_RAMP_SECONDS = 1;
 
 const MIN_INTERVAL_SECONDS = 60;
 const MAX_INTERVAL_SECONDS = 30 * 60;

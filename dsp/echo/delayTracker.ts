@@ -7,18 +7,21 @@ const MAX_LAG = 600;
 const CANDIDATE_COUNT = 10;
 const CANDIDATES_PER_BLOCK = 2;
 
-/** Unrelated signals reach the first about once in 10^9 lags. Staying locked needs only the second. */
+/** Unrelated signals reach the first less than once in 10^9 lags. Staying locked needs only the second. */
 const MIN_LOCK_STRENGTH = 6.5;
 const MIN_TRACKING_STRENGTH = 4.5;
 
-/** Clock drift moves the peak by less than this in one block. */
-const MAX_DRIFT_LAG = 2;
+/** Clock drift moves the peak by less than this between two checks. */
+const MAX_DRIFT_LAG = 3;
 
 /** The tracked peak is kept while it has this share of the highest, so that two paths do not alternate. */
 const MIN_TRACKED_PEAK_RATIO = 0.6;
 
 const FIRST_RETRY_SECONDS = 1;
 const MAX_RETRY_SECONDS = 60;
+
+/** An echo that was heard on this route is likely to return. */
+const MAX_RETRY_SECONDS_AFTER_LOCK = 3;
 
 /** Positions of the start of a microphone block, in samples at 16 kHz. */
 export interface BlockPosition {
@@ -31,8 +34,12 @@ export interface BlockPosition {
 export type Correlate = (sourceIndex: number) => PeakFinder;
 
 export interface DelayTracker {
-  /** Returns the source index of its last `correlate` call if that is aligned with the echo, and else `null`. */
-  alignBlock(position: BlockPosition, correlate: Correlate): number | null;
+  /** Returns the source index that the start of the block holds, or `null` if the delay is not known. */
+  getSourceIndex(position: BlockPosition): number | null;
+  /** Continues the search. Called once for each block while the delay is not known. */
+  search(position: BlockPosition, correlate: Correlate): void;
+  /** Takes the correlation at `getSourceIndex`, corrects the delay, and returns whether the block was aligned. */
+  track(findPeak: PeakFinder): boolean;
   /** Ends any wait between searches. */
   retrySearch(): void;
 }
@@ -43,45 +50,44 @@ export function createDelayTracker(): DelayTracker {
   let offset: number | null = null;
   let candidateIndex = 0;
   let retrySeconds = FIRST_RETRY_SECONDS;
+  let maxRetrySeconds = MAX_RETRY_SECONDS;
   let blocksUntilSearch = 0;
 
-  function retrySearch(): void {
+  function resetSearch(nextMaxRetrySeconds: number): void {
+    maxRetrySeconds = nextMaxRetrySeconds;
     candidateIndex = 0;
     retrySeconds = FIRST_RETRY_SECONDS;
     blocksUntilSearch = 0;
   }
 
   function search({ microphoneIndex, renderedIndex }: BlockPosition, correlate: Correlate): void {
+    if (blocksUntilSearch-- > 0) return;
     for (let count = 0; count < CANDIDATES_PER_BLOCK; count++) {
       const sourceIndex = renderedIndex - (2 * candidateIndex++ + 1) * MAX_LAG;
       const peak = correlate(sourceIndex)(MAX_LAG);
       if (peak.strength < MIN_LOCK_STRENGTH) continue;
       offset = sourceIndex - peak.lag - microphoneIndex;
-      return retrySearch();
+      return resetSearch(MAX_RETRY_SECONDS_AFTER_LOCK);
     }
     if (candidateIndex < CANDIDATE_COUNT) return;
     candidateIndex = 0;
     blocksUntilSearch = getBlockCount(retrySeconds);
-    retrySeconds = Math.min(MAX_RETRY_SECONDS, 3 * retrySeconds);
+    retrySeconds = Math.min(maxRetrySeconds, 3 * retrySeconds);
   }
 
   return {
-    alignBlock(position, correlate) {
-      if (offset === null) {
-        if (blocksUntilSearch > 0) blocksUntilSearch--;
-        else search(position, correlate);
-        return null;
-      }
-      const sourceIndex = position.microphoneIndex + offset;
-      const findPeak = correlate(sourceIndex);
+    getSourceIndex: ({ microphoneIndex }) => (offset === null ? null : microphoneIndex + offset),
+    search,
+    track(findPeak) {
+      if (offset === null) return false;
       const trackedPeak = findPeak(MAX_DRIFT_LAG);
       const highestPeak = findPeak(MAX_LAG);
       const minStrength = Math.max(MIN_TRACKING_STRENGTH, MIN_TRACKED_PEAK_RATIO * highestPeak.strength);
       const isAligned = trackedPeak.strength >= minStrength;
       if (isAligned) offset -= trackedPeak.lag;
       else offset = highestPeak.strength >= MIN_LOCK_STRENGTH ? offset - highestPeak.lag : null;
-      return isAligned ? sourceIndex : null;
+      return isAligned;
     },
-    retrySearch,
+    retrySearch: () => resetSearch(MAX_RETRY_SECONDS),
   };
 }

@@ -3,6 +3,7 @@ import type { MeasuredWindow } from '@/dsp/analysis/couplingEstimator';
 import { DETECTION_MARGINS } from '@/dsp/analysis/detectionMargins';
 import type { OutputLevels } from '@/dsp/analysis/outputHistory';
 import { convertDbToPower } from '@/dsp/decibels';
+import { clamp } from '@/utils/clamp';
 
 import { createDistortionSpectrum, getDistortionPeakFactor } from './distortionSpectrum';
 
@@ -56,7 +57,9 @@ export function createDistortionModel(): DistortionModel {
     update({ totalGains, residualGains }, { powers, output: { unliftedPowers, minPowers } }) {
       const totalPower = sumRange(unliftedPowers);
       const spectrum = getSpectrum(unliftedPowers);
-      const peakFactor = getDistortionPeakFactor(unliftedPowers);
+      // Third-order distortion takes over at high levels, and raises the envelope to the power of 3, not 2.
+      const peakExponent = clamp(1 + Math.log10(totalPower / REFERENCE_OUTPUT_POWER) / 2, 1, 3 / 2);
+      const peakFactor = getDistortionPeakFactor(unliftedPowers) ** peakExponent;
       unlifted = { spectrum, totalPower, peakFactor };
       const scale = 1 / Math.min(totalPower, REFERENCE_OUTPUT_POWER);
       const gainsPerRatio = spectrum.map(

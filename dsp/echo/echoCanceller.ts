@@ -3,6 +3,7 @@ import { type BandValues, groupBinsIntoBands, smoothBands } from '@/dsp/analysis
 import { allocateBlockSpectrum, computeBinPowers, createBlockTransform } from '@/dsp/analysis/blockSpectrum';
 import type { BufferPool } from '@/dsp/analysis/bufferPool';
 
+import { createAlignmentCheckTrigger } from './alignmentCheck';
 import { createDelayCorrelator } from './delayCorrelation';
 import { type BlockPosition, type Correlate, createDelayTracker } from './delayTracker';
 import { computeResidualPowers, SECOND_TAP_DELAY } from './echoFit';
@@ -27,6 +28,7 @@ export function createEchoCanceller(pool: BufferPool, getSourceBlock: SourceBloc
   const readReference = createReferenceReader(pool, getSourceBlock);
   const correlateSpectra = createDelayCorrelator(pool);
   const delayTracker = createDelayTracker();
+  const isCheckDue = createAlignmentCheckTrigger();
   const microphone = allocateBlockSpectrum(pool);
   const firstTap = allocateBlockSpectrum(pool);
   const secondTap = allocateBlockSpectrum(pool);
@@ -42,12 +44,20 @@ export function createEchoCanceller(pool: BufferPool, getSourceBlock: SourceBloc
       transformBlock(block, microphone);
       computeBinPowers(microphone, binPowers);
       const totalPowers = smoothBands(groupBinsIntoBands(binPowers));
-      const sourceIndex = delayTracker.alignBlock(position, correlate);
-      if (sourceIndex === null) return { totalPowers, residualPowers: null };
+      const sourceIndex = delayTracker.getSourceIndex(position);
+      if (sourceIndex === null) {
+        delayTracker.search(position, correlate);
+        return { totalPowers, residualPowers: null };
+      }
 
+      transformBlock(readReference(sourceIndex), firstTap);
       transformBlock(readReference(sourceIndex - SECOND_TAP_DELAY), secondTap);
       computeResidualPowers({ microphone, firstTap, secondTap }, binPowers);
-      return { totalPowers, residualPowers: smoothBands(groupBinsIntoBands(binPowers)) };
+      const residualPowers = smoothBands(groupBinsIntoBands(binPowers));
+      const isAligned =
+        !isCheckDue(totalPowers, residualPowers) ||
+        delayTracker.track(correlateSpectra(microphone, firstTap));
+      return { totalPowers, residualPowers: isAligned ? residualPowers : null };
     },
     retrySearch: delayTracker.retrySearch,
   };

@@ -10,8 +10,8 @@ export const SECOND_TAP_DELAY = 48;
 /** These neighbouring bins (47 Hz) share the two coefficients of the fit. */
 const GROUP_BIN_COUNT = 6;
 
-/** The fit also absorbs 2 of about 10 degrees of freedom of any other sound. This restores that share. */
-const RESIDUAL_CORRECTION = 1.25;
+/** The fit also absorbs 2 of about 11 degrees of freedom of any other sound. This restores that share. */
+const RESIDUAL_CORRECTION = 1.22;
 
 export interface EchoFitInput {
   microphone: BlockSpectrum;

@@ -3,17 +3,20 @@ import { getBandPosition } from '@/dsp/bands';
 
 const TREBLE_START_INDEX = Math.round(getBandPosition(2500));
 const MAX_RISE_RATIO = 1.4;
-const GLITCH_MARGIN = 3;
+
+/** The misaligned part is short, so its power in one band can be several times the mean. */
+const GLITCH_MARGIN = 5;
 
 export interface FilteredResidual {
   powers: BandValues;
+  /** Whether part of the block may be misaligned. */
   isSuspect: boolean;
 }
 
 /**
- * Returns a function that ignores one corrupt block. Lost samples misalign part of a block, which raises the
- * residual most in the treble. A block whose treble jumps is therefore limited by the previous block. Real sound
- * with treble is delayed by 250 ms; snoring, traffic and voices through a wall mostly have none.
+ * Returns a function that removes the effect of lost samples from one block. They misalign a share of the echo,
+ * which is largest in the treble. When the treble residual jumps, as much of each band's rise as that share can
+ * explain is withheld for this block. Snoring and voices rise far more in their own bands, and pass.
  */
 export function createGlitchFilter(): (
   residualPowers: BandValues,

@@ -1,26 +1,31 @@
 import { type BandValues, ZERO_BANDS } from '@/dsp/analysis/bandValues';
-import { createProbeSchedule, PROBE_GAIN_DB, PROBE_RAMP_SECONDS } from '@/dsp/analysis/probeSchedule';
+import { createProbeSchedule, PROBE_GAIN_DB } from '@/dsp/analysis/probeSchedule';
 import type { BlockUse } from '@/dsp/analysis/roomEstimator';
 import { convertDbToPower } from '@/dsp/decibels';
+import { BLOCK_SECONDS } from '@/types/audioFormat';
 import type { OutputMonitor } from '@/types/noiseOutput';
 import type { AdaptiveSettings } from '@/types/settings';
+import { clamp } from '@/utils/clamp';
 
 import type { RoomLevels } from './roomModel';
 
-/** Steady sound that rises by this much after a probe could be our own noise on a louder path. */
-const MAX_STEADY_RISE_RATIO = convertDbToPower(3);
+const RAMP_SECONDS = 1;
+const RAMP_DB_PER_BLOCK = (Math.abs(PROBE_GAIN_DB) * BLOCK_SECONDS) / RAMP_SECONDS;
+
+/** Steady sound that has moved by this much since a probe could be our own noise, wrongly attributed. */
+const MAX_STEADY_CHANGE_RATIO = convertDbToPower(3);
 
 export interface ProbeControl {
-  getGainDb(): number;
   isActive(): boolean;
   setSettings(settings: AdaptiveSettings): void;
-  /** Advances a probe by one block, and returns the use of that block. */
-  advance(isSettled: boolean): BlockUse;
+  /** Moves on by one block, and returns the gain that the ramp has reached. */
+  advanceGainDb(): number;
+  /** Moves a probe on by one block, and returns the use of that block. */
+  advanceSchedule(isSettled: boolean): BlockUse;
   /** Starts a probe if `levels` call for one and the schedule allows it. */
-  review(levels: RoomLevels): void;
-  /** Ends any probe and restores the level. */
-  cancel(): void;
-  handleSoundChange(): void;
+  review(levels: Pick<RoomLevels, 'baselinePowers' | 'noisePowers' | 'isProbed'>): void;
+  /** Restores the level, and starts no probe while the user is adjusting the sound. */
+  postpone(): void;
   /** `isReported`: the system reported the change, so the user is awake and the route may be another one. */
   handlePathChange(isReported: boolean): void;
 }
@@ -29,34 +34,39 @@ export interface ProbeControl {
  * At a constant level, steady room sound cannot be told from our own noise. All sound mode needs to, so it
  * lowers the noise for a few seconds and measures how far the microphone follows.
  */
-export function createProbeControl(output: OutputMonitor, settings: AdaptiveSettings): ProbeControl {
+export function createProbeControl(
+  output: Pick<OutputMonitor, 'isFadingOut' | 'setProbeGainDb'>,
+  settings: AdaptiveSettings,
+): ProbeControl {
   const schedule = createProbeSchedule();
   let isEnabled = false;
+  let targetGainDb = 0;
   let gainDb = 0;
   let isCouplingRequired = true;
-  let hasSteadySound = false;
-  /** The steady sound that probes have confirmed; `null` until the first estimate after a probe. */
+  /** Whether the last probed estimate had no steady sound, so that the apparent gain is the coupling. */
+  let isKnownQuiet = false;
+  /** The steady sound that the last probe confirmed; `null` until the first estimate after it. */
   let confirmedPowers: BandValues | null = ZERO_BANDS;
 
   function setGainDb(nextGainDb: number): void {
-    if (nextGainDb !== gainDb) output.setProbeGainDb(nextGainDb, PROBE_RAMP_SECONDS);
-    gainDb = nextGainDb;
+    if (nextGainDb !== targetGainDb) output.setProbeGainDb(nextGainDb, RAMP_SECONDS);
+    targetGainDb = nextGainDb;
   }
 
   function start(): void {
-    if (!isEnabled || output.isFadingOut() || !schedule.start()) return;
-    confirmedPowers = null;
-    setGainDb(PROBE_GAIN_DB);
+    if (isEnabled && !output.isFadingOut() && schedule.start()) setGainDb(PROBE_GAIN_DB);
   }
 
-  function cancel(): void {
-    schedule.cancel();
+  function postpone(): void {
+    schedule.postpone();
     setGainDb(0);
   }
 
   function setSettings({ adaptiveMode, maxLiftDb }: AdaptiveSettings): void {
     isEnabled = adaptiveMode === 'all' && maxLiftDb > 0;
-    if (!isEnabled) cancel();
+    if (isEnabled) return;
+    isKnownQuiet = false;
+    if (schedule.isActive()) postpone();
   }
 
   setSettings(settings);
@@ -64,10 +74,13 @@ export function createProbeControl(output: OutputMonitor, settings: AdaptiveSett
   start();
 
   return {
-    getGainDb: () => gainDb,
     isActive: schedule.isActive,
     setSettings,
-    advance(isSettled) {
+    advanceGainDb() {
+      gainDb = clamp(targetGainDb, gainDb - RAMP_DB_PER_BLOCK, gainDb + RAMP_DB_PER_BLOCK);
+      return gainDb;
+    },
+    advanceSchedule(isSettled) {
       // Restoring the level would be a rise during the fade, so the gain stays until the fade is reversed.
       if (output.isFadingOut()) {
         schedule.cancel();
@@ -75,27 +88,28 @@ export function createProbeControl(output: OutputMonitor, settings: AdaptiveSett
       }
       const step = schedule.advance(isSettled);
       setGainDb(step?.gainDb ?? 0);
+      if (step?.use === 'probeHigh') confirmedPowers = null;
       return isSettled ? (step?.use ?? 'history') : 'none';
     },
     review({ baselinePowers, noisePowers, isProbed }) {
-      if (!isEnabled || schedule.isActive()) return;
-      const limits = (confirmedPowers ??= baselinePowers);
-      const isAudible = (power: number, bandIndex: number): boolean => power > noisePowers[bandIndex];
-      hasSteadySound = baselinePowers.some(isAudible);
-      const hasRisen = baselinePowers.some(
-        (power, bandIndex) =>
-          isAudible(power, bandIndex) && power > MAX_STEADY_RISE_RATIO * limits[bandIndex],
-      );
-      if (hasRisen || (isCouplingRequired && !isProbed)) start();
+      if (!isEnabled) return;
+      const previousPowers = (confirmedPowers ??= baselinePowers);
+      const hasSteadySound = baselinePowers.some((power, bandIndex) => power > noisePowers[bandIndex]);
+      const hasMoved = noisePowers.some((noisePower, bandIndex) => {
+        const power = Math.max(noisePower, baselinePowers[bandIndex]);
+        const ratio = power / Math.max(noisePower, previousPowers[bandIndex]);
+        return ratio > MAX_STEADY_CHANGE_RATIO || ratio < 1 / MAX_STEADY_CHANGE_RATIO;
+      });
+      const isCouplingMissing = isCouplingRequired && !isProbed;
+      isKnownQuiet = !isCouplingMissing && !hasSteadySound;
+      if (isCouplingMissing || (hasSteadySound && hasMoved)) start();
     },
-    cancel,
-    handleSoundChange() {
-      schedule.postpone();
-      cancel();
-    },
+    postpone,
     handlePathChange(isReported) {
-      isCouplingRequired = isReported || hasSteadySound || schedule.isActive();
-      cancel();
+      isCouplingRequired = isReported || !isKnownQuiet;
+      if (isReported) schedule.postpone();
+      else schedule.cancel();
+      if (!output.isFadingOut()) setGainDb(0);
     },
   };
 }

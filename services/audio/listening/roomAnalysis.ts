@@ -44,7 +44,7 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
     const levels = addOutputSample({
       unliftedPowers: output.getUnliftedBandPowers(),
       liftDb: output.getLiftDb(),
-      probeGainDb: probe.getGainDb(),
+      probeGainDb: probe.advanceGainDb(),
     });
     const unliftedPower = sumRange(levels.unliftedPowers);
     if (unliftedPower > MAX_SETTLED_RISE_RATIO * previousUnliftedPower) restart();
@@ -55,7 +55,7 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
   return {
     analyseBlock(block) {
       const outputLevels = sampleOutput();
-      const use = probe.advance(settlingBlockCount === 0);
+      const use = probe.advanceSchedule(settlingBlockCount === 0);
       settlingBlockCount = Math.max(0, settlingBlockCount - 1);
       const result = model.addBlock(block, outputLevels, use);
       if (result === 'pathChanged') replaceModel(false);
@@ -64,7 +64,7 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
       return createAnalysisFrame(output, levels, probe.isActive());
     },
     handleSoundChange() {
-      probe.handleSoundChange();
+      probe.postpone();
       restart();
     },
     handlePathChange: () => replaceModel(true),

@@ -77,7 +77,7 @@ export function createRoomListener({ output, settings, onFrame }: RoomListenerOp
     dispose() {
       isDisposed = true;
       pool.clear();
-      probe.cancel();
+      probe.postpone();
     },
   };
 }

@@ -38,6 +38,7 @@ export function createRoomModel(): RoomModel {
   const pathMonitor = createPathMonitor();
   const addToOutputWindow = createOutputWindow();
   const speaker = createSpeakerModel();
+  /** The estimate that the speaker model last saw. There is a new one each second. */
   let residualEstimate: CouplingEstimate | null = null;
   let firstBlock: PowerMeasurement | null = null;
   let initialRoomPowers: BandValues | null = null;
