@@ -14,10 +14,10 @@ export function parseTimeOfDay(text: string): TimeOfDay {
   return { hours, minutes };
 }
 
-/** Returns `06:30` or `6:30 am`. The 24-hour form is also the format of `timerClockTime`. */
+/** Returns `06:30`, which is also the format of `timerClockTime`, or `6:30 am` with a no-break space. */
 export function formatTimeOfDay({ hours, minutes }: TimeOfDay, is24HourClock: boolean): string {
   if (is24HourClock) return `${padTwoDigits(hours)}:${padTwoDigits(minutes)}`;
-  return `${hours % 12 || 12}:${padTwoDigits(minutes)} ${hours < 12 ? 'am' : 'pm'}`;
+  return `${hours % 12 || 12}:${padTwoDigits(minutes)}\u00a0${hours < 12 ? 'am' : 'pm'}`;
 }
 
 export function getLocalTimeOfDay(timestamp: number): TimeOfDay {

@@ -21,7 +21,7 @@ export function LargeClockTime({ timestamp, variant, colour }: LargeClockTimePro
       {digitsText}
       {!is24HourClock && (
         <ThemedText colour={colour} variant={variant} style={styles.period}>
-          {` ${periodText}`}
+          {`\u00a0${periodText}`}
         </ThemedText>
       )}
     </ThemedText>

@@ -120,7 +120,7 @@ describe('the lock-screen controls', () => {
     app.phone.is24HourClock = false;
     await app.setLocked(false);
 
-    expect(app.notifications.getNotification('playback')).toMatchObject({ artist: 'Stops at 11:30 pm' });
+    expect(app.notifications.getNotification('playback')).toMatchObject({ artist: 'Stops at 11:30\u00a0pm' });
   });
 
   it('can be hidden before they were ever shown', async () => {
