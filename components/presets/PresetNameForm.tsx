@@ -28,7 +28,6 @@ export function PresetNameForm({
   const { t } = useTranslation();
   const [name, setName] = useState(initialName);
   const [submitError, setSubmitError] = useState<SavePresetError | null>(null);
-  const [isAccepted, setIsAccepted] = useState(false);
 
   const lengths = { length: getPresetNameLength(name), maxLength: MAX_PRESET_NAME_LENGTH };
   const isTooLong = lengths.length > lengths.maxLength;
@@ -40,13 +39,7 @@ export function PresetNameForm({
     onChangeName(text);
   }
 
-  function submitName(): void {
-    // The form still receives taps while its sheet slides out.
-    if (isAccepted) return;
-    const refusal = onSubmit(name);
-    setSubmitError(refusal);
-    setIsAccepted(refusal === null);
-  }
+  const submitName = (): void => setSubmitError(onSubmit(name));
 
   return (
     <>

@@ -5,15 +5,23 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colourTokens, MAX_CONTENT_WIDTH, radii, space } from '@/theme';
+import { colourTokens, radii, space } from '@/theme';
 
+import { SheetContent } from './SheetContent';
 import { useOpenSheetRegistration } from './SheetProvider';
-import { ThemedText } from './ThemedText';
 
 interface ModalSheetProps {
   isOpen: boolean;
@@ -33,7 +41,6 @@ export function ModalSheet(props: ModalSheetProps): ReactElement | null {
   if (props.isOpen !== opening.isOpen) {
     setOpening({ isOpen: props.isOpen, count: opening.count + (props.isOpen ? 1 : 0) });
   }
-  useOpenSheetRegistration(props.isOpen);
 
   return opening.count > 0 ? <SheetPresentation key={opening.count} {...props} /> : null;
 }
@@ -42,6 +49,8 @@ function SheetPresentation({ isOpen, onClose, title, children }: ModalSheetProps
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const sheetId = useId();
+  useOpenSheetRegistration(sheetId, isOpen);
 
   // A layout effect dismisses before the portal updates, so the content does not change while it slides out.
   useLayoutEffect(() => {
@@ -86,19 +95,9 @@ function SheetPresentation({ isOpen, onClose, title, children }: ModalSheetProps
       handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" indicatorStyle="white">
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + space.x4 }]}
-        >
-          {title !== undefined && (
-            <ThemedText variant="title" role="heading">
-              {title}
-            </ThemedText>
-          )}
+        <SheetContent sheetId={sheetId} title={title} onClose={onClose}>
           {children}
-        </View>
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -145,13 +144,5 @@ const styles = StyleSheet.create({
     height: 4,
     borderRadius: radii.pill,
     backgroundColor: colourTokens.track,
-  },
-  content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    gap: space.x3,
-    paddingTop: space.x2,
-    paddingHorizontal: space.x6,
   },
 });

@@ -1,3 +1,5 @@
+import { createSamplePreset } from '@/dev/preview/automation/samplePresets';
+
 import { expect, test } from './previewTest';
 
 test('a downward swipe closes the explanation sheet and leaves Adaptive off', async ({ page, preview }) => {
@@ -22,6 +24,17 @@ test('a sheet opens again after a tap on its backdrop closed it', async ({ previ
   await preview.pressControl('Presets');
 
   await expect(preview.getText('No presets yet.')).toBeVisible();
+});
+
+test('a closing sheet ignores the second tap of a double tap', async ({ preview }) => {
+  await preview.launch({ route: '/presets', presets: [createSamplePreset('Rain')] });
+  await preview.pressControl('Options for Rain');
+
+  await preview.getControl('button', 'Update with current sound').dblclick();
+
+  // A second update would leave another change to undo.
+  await preview.pressControl('Undo');
+  await expect(preview.getControl('button', 'Undo')).toBeHidden();
 });
 
 test('the name prompt takes the focus and saves on Enter', async ({ page, preview }) => {
