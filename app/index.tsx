@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { DOCK_OVERLAP, dockStyles } from '@/components/layout/dockStyles';
+import { BOTTOM_BAR_OVERLAP, bottomBarStyles } from '@/components/layout/bottomBarStyles';
 import { NoticeBanner } from '@/components/layout/NoticeBanner';
 import { ScreenBackground } from '@/components/layout/ScreenBackground';
 import { useContentColumnStyle } from '@/components/layout/useContentColumnStyle';
@@ -28,8 +28,8 @@ export default function PlayerRoute(): ReactElement {
       <ScrollView
         indicatorStyle="white"
         alwaysBounceVertical={false}
-        contentContainerStyle={[columnStyle, { flexGrow: 1, gap, paddingBottom: DOCK_OVERLAP + gap }]}
-        style={dockStyles.body}
+        contentContainerStyle={[columnStyle, { flexGrow: 1, gap, paddingBottom: BOTTOM_BAR_OVERLAP + gap }]}
+        style={bottomBarStyles.body}
       >
         <PlayerDial />
         <PlaybackMessage />

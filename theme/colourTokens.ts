@@ -8,7 +8,7 @@ export const colourTokens = {
   sheet: '#11151f',
   raised: '#242936',
   /** The opaque pill at the bottom of a screen, under which the content scrolls. */
-  dock: '#1b222d',
+  bottomBar: '#1c2448',
   scrim: '#000000',
 
   panel: 'rgba(255, 255, 255, 0.07)',

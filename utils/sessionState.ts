@@ -6,6 +6,6 @@ export function isSessionActive(state: SessionState): boolean {
 }
 
 /** Returns whether the session has ended or never began, so that the app holds no audio resource. */
-export function isSessionEnded(state: SessionState): boolean {
+export function isSessionEnded(state: SessionState): state is 'idle' | 'stopped' {
   return state === 'idle' || state === 'stopped';
 }

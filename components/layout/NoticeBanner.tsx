@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type StyleProp, useWindowDimensions, type ViewStyle } from 'react-native';
@@ -9,6 +8,8 @@ import type { IconName } from '@/components/ui/ThemedIcon';
 import { useAppServices } from '@/hooks/appServices';
 import { radii } from '@/theme';
 import type { Notice } from '@/types/session';
+
+import { useScreenAnnouncement } from './useScreenAnnouncement';
 
 const NOTICE_ICONS: Record<Notice, IconName> = {
   outputFailed: 'volume-mute-outline',
@@ -27,9 +28,8 @@ export function NoticeBanner({ style }: { style?: StyleProp<ViewStyle> }): React
   const { stores, playback, adaptive } = useAppServices();
   const notice = useStore(stores.notices, (state) => state.notices.at(-1));
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  // A covered screen stays mounted, and its banner would be announced a second time.
-  const isFocused = useIsFocused();
-  if (!notice || !isFocused) return null;
+  useScreenAnnouncement(notice && t(`notices.${notice}.title`));
+  if (!notice) return null;
 
   const actions: Partial<Record<Notice, BannerAction>> = {
     outputFailed: { label: t('notices.tryAgain'), onPress: () => playback.play() },

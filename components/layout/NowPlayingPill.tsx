@@ -7,7 +7,7 @@ import { useSession, useSettings } from '@/hooks/appServices';
 import { useStopTimeLabel } from '@/hooks/useStopTimeLabel';
 import { MIN_TARGET_SIZE, radii, space } from '@/theme';
 
-import { dockStyles } from './dockStyles';
+import { bottomBarStyles } from './bottomBarStyles';
 import { PlayButton } from './PlayButton';
 
 /** Keeps the sound, the stop time and the play button in view on every screen below the Player. */
@@ -18,7 +18,7 @@ export function NowPlayingPill(): ReactElement {
   const stopTimeLabel = useStopTimeLabel();
 
   return (
-    <View style={[dockStyles.pill, styles.pill]}>
+    <View style={[bottomBarStyles.pill, styles.pill]}>
       <View accessible style={styles.text}>
         <ThemedText variant="heading">
           {isInterrupted ? t('player.status.interrupted.title') : colourName}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -8,18 +8,31 @@ import { useAppServices, useSession } from '@/hooks/appServices';
 import { colourTokens, radii } from '@/theme';
 import { isSessionActive } from '@/utils/sessionState';
 
+/** A second press within this time is the rest of a double tap, and must not undo the first. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 /** Play or Stop. During the stop fade it is Play again, which reverses the fade. */
 export function PlayButton({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
-  const { playback } = useAppServices();
+  const { playback, clock } = useAppServices();
   const state = useSession((session) => session.state);
   const isStopButton = isSessionActive(state);
+  const lastToggleTimeRef = useRef(-Infinity);
+
+  function togglePlayback(): void {
+    const now = clock.getTime();
+    // The difference is negative after the system clock has been set back.
+    if (Math.abs(now - lastToggleTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastToggleTimeRef.current = now;
+    if (isStopButton) playback.stop();
+    else playback.play();
+  }
 
   return (
     <ThemedPressable
       accessibilityLabel={t(isStopButton ? 'common.stop' : 'common.play')}
       aria-busy={state === 'starting'}
-      onPress={() => (isStopButton ? playback.stop() : playback.play())}
+      onPress={togglePlayback}
       style={[styles.button, { width: size, height: size }]}
     >
       {state === 'starting' ? (

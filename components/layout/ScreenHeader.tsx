@@ -7,6 +7,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MIN_TARGET_SIZE, space } from '@/theme';
 
+/** The header does not scroll, and a larger title would take two lines from the body of a small phone. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title: string;
   action?: ReactNode;
@@ -24,7 +27,13 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={goBack} />
-      <ThemedText variant="title" role="heading" isCentred style={styles.title}>
+      <ThemedText
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        isCentred
+        style={styles.title}
+      >
         {title}
       </ThemedText>
       <View style={styles.action}>{action}</View>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-import { DOCK_OVERLAP, dockStyles } from './dockStyles';
+import { BOTTOM_BAR_OVERLAP, bottomBarStyles } from './bottomBarStyles';
 import { NoticeBanner } from './NoticeBanner';
 import { NowPlayingPill } from './NowPlayingPill';
 import { ScreenBackground } from './ScreenBackground';
@@ -37,7 +37,7 @@ export function ScreenScaffold({
         <ScreenHeader title={title} action={headerAction} />
         <NoticeBanner style={styles.notice} />
       </View>
-      <View style={dockStyles.body}>
+      <View style={bottomBarStyles.body}>
         {body === 'scroll' ? (
           <ScrollView
             indicatorStyle="white"
@@ -64,10 +64,10 @@ export const bodyContentStyle = {
   flexGrow: 1,
   gap: space.x3,
   paddingTop: space.x1,
-  paddingBottom: DOCK_OVERLAP + space.x3,
+  paddingBottom: BOTTOM_BAR_OVERLAP + space.x3,
 };
 
 const styles = StyleSheet.create({
   notice: { marginTop: space.x1, marginBottom: space.x2 },
-  snackbar: { position: 'absolute', bottom: DOCK_OVERLAP + space.x2, pointerEvents: 'box-none' },
+  snackbar: { position: 'absolute', bottom: BOTTOM_BAR_OVERLAP + space.x2, pointerEvents: 'box-none' },
 });

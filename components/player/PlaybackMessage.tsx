@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useScreenAnnouncement } from '@/components/layout/useScreenAnnouncement';
 import { ThemedButton } from '@/components/ui/ThemedButton';
 import { type IconName, ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
-import { useAppServices, useSession, useSystemStatus } from '@/hooks/appServices';
+import { useAppServices, useSession } from '@/hooks/appServices';
+import { useAutomaticStopMessage } from '@/hooks/useAutomaticStopMessage';
 import { MIN_TARGET_SIZE, space } from '@/theme';
 import type { StopReason } from '@/types/session';
-import { formatClockTime } from '@/utils/clockTime';
 
 const STOP_ICONS: Record<StopReason, IconName> = {
   timer: 'timer-outline',
@@ -25,8 +25,8 @@ export function PlaybackMessage(): ReactElement | null {
   const { t } = useTranslation();
   const isInterrupted = useSession((session) => session.state === 'interrupted');
   const isTimerFading = useSession((session) => session.state === 'playing' && session.isTimerFading);
-  const automaticStop = useSession((session) => session.automaticStop);
-  const is24HourClock = useSystemStatus((status) => status.is24HourClock);
+  const stopReason = useSession((session) => session.automaticStop?.reason);
+  const stopMessage = useAutomaticStopMessage();
 
   if (isInterrupted || isTimerFading) {
     const key = isInterrupted ? 'interruption' : 'timerFade';
@@ -38,15 +38,9 @@ export function PlaybackMessage(): ReactElement | null {
       />
     );
   }
-  if (automaticStop === null) return null;
-
-  const time = formatClockTime(automaticStop.stoppedAt, is24HourClock);
-  return (
-    <MessageRow
-      icon={STOP_ICONS[automaticStop.reason]}
-      message={t(`player.automaticStop.${automaticStop.reason}`, { time })}
-    />
-  );
+  return stopReason && stopMessage ? (
+    <MessageRow icon={STOP_ICONS[stopReason]} message={stopMessage} />
+  ) : null;
 }
 
 interface MessageRowProps {
@@ -59,7 +53,7 @@ interface MessageRowProps {
 function MessageRow({ icon, message, playLabel }: MessageRowProps): ReactElement {
   const { playback } = useAppServices();
   const isLargeText = useIsLargeText();
-  useAnnouncement(message);
+  useScreenAnnouncement(message);
 
   return (
     <Alert style={[styles.row, isLargeText && styles.wrappingRow]}>

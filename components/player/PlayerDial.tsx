@@ -30,7 +30,7 @@ export function PlayerDial(): ReactElement {
   return (
     <View style={styles.dial}>
       <View
-        style={[styles.stage, { maxHeight }]}
+        style={[styles.arcArea, { maxHeight }]}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         <View style={[styles.square, { width: size, height: size }]}>
@@ -76,7 +76,7 @@ function TimerChip(): ReactElement {
 
 const styles = StyleSheet.create({
   dial: { flexGrow: 1, justifyContent: 'center' },
-  stage: { flexGrow: 1, minHeight: MIN_ARC_SIZE * DRAWN_HEIGHT_FRACTION, alignItems: 'center' },
+  arcArea: { flexGrow: 1, minHeight: MIN_ARC_SIZE * DRAWN_HEIGHT_FRACTION, alignItems: 'center' },
   square: { position: 'absolute', top: 0, pointerEvents: 'box-none' },
   arc: { pointerEvents: 'none' },
   chip: { alignSelf: 'center', paddingHorizontal: space.x5 },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { dockStyles } from '@/components/layout/dockStyles';
+import { bottomBarStyles } from '@/components/layout/bottomBarStyles';
 import { PlayButton } from '@/components/layout/PlayButton';
 import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedPressable } from '@/components/ui/ThemedPressable';
@@ -28,7 +28,7 @@ export function SoundPill(): ReactElement {
   const toneSummary = t('player.toneSummary', { toneName: t(`common.tones.${getToneName(tone)}`), tone });
 
   return (
-    <View style={[dockStyles.pill, styles.pill, { borderRadius: buttonSize / 2 + PADDING + 1 }]}>
+    <View style={[bottomBarStyles.pill, styles.pill, { borderRadius: buttonSize / 2 + PADDING + 1 }]}>
       <ThemedPressable
         accessibilityLabel={t('player.openSound', { colourName, toneSummary })}
         accessibilityHint={t('player.openSoundHint')}

@@ -4,6 +4,7 @@ import { useSession } from '@/hooks/appServices';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { clamp } from '@/utils/clamp';
 import { padTwoDigits } from '@/utils/clockTime';
+import { isSessionEnded } from '@/utils/sessionState';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/timeUnits';
 
 interface DialReading {
@@ -29,8 +30,8 @@ export function useDialReading(): DialReading {
   const remainingFraction = isTimerRunning ? clamp((stopAt - now) / (stopAt - timerStartedAt), 0, 1) : 0;
 
   if (state !== 'playing' || !isTimerRunning) {
-    const restingStatus = hasStoppedAutomatically ? 'stopped' : 'ready';
-    const status = state === 'idle' || state === 'stopped' ? restingStatus : state;
+    const endedStatus = hasStoppedAutomatically ? 'stopped' : 'ready';
+    const status = isSessionEnded(state) ? endedStatus : state;
     const title = t(`player.status.${status}.title`);
     return { title, detail: t(`player.status.${status}.detail`), isCountdown: false, remainingFraction };
   }

@@ -6,7 +6,7 @@ import { colourTokens } from '@/theme';
 
 import { UNITS_PER_PIXEL, type BarLayout } from './barLayout';
 import { buildBarPath, buildOutlinePath, buildTipPath, type BarHeights } from './barPaths';
-import { useGlidingHeights } from './useGlidingHeights';
+import { useAnimatedHeights } from './useAnimatedHeights';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -18,7 +18,7 @@ interface OverlayPathProps {
 }
 
 export function NoisePath({ layout, heights, stroke }: OverlayPathProps & { stroke: string }): ReactElement {
-  const barHeights = useGlidingHeights(heights);
+  const barHeights = useAnimatedHeights(heights);
   const animatedProps = useAnimatedProps(() => ({ d: buildBarPath(layout, barHeights.get()) }));
   return (
     <AnimatedPath
@@ -33,8 +33,8 @@ export function NoisePath({ layout, heights, stroke }: OverlayPathProps & { stro
 
 export function ChangePath(props: OverlayPathProps & { baseHeights: BarHeights }): ReactElement {
   const { layout } = props;
-  const baseHeights = useGlidingHeights(props.baseHeights);
-  const tipHeights = useGlidingHeights(props.heights);
+  const baseHeights = useAnimatedHeights(props.baseHeights);
+  const tipHeights = useAnimatedHeights(props.heights);
   const animatedProps = useAnimatedProps(() => ({
     d: buildTipPath(layout, baseHeights.get(), tipHeights.get()),
   }));
@@ -51,7 +51,7 @@ export function ChangePath(props: OverlayPathProps & { baseHeights: BarHeights }
 
 /** A dark border keeps the white line visible where it crosses the pale tips. */
 export function RoomPath({ layout, heights }: OverlayPathProps): ReactElement {
-  const outlineHeights = useGlidingHeights(heights);
+  const outlineHeights = useAnimatedHeights(heights);
   const animatedProps = useAnimatedProps(() => ({ d: buildOutlinePath(layout, outlineHeights.get()) }));
   return (
     <>

@@ -1,5 +1,4 @@
 import { useAppServices } from '@/hooks/appServices';
-import { useLiftPeakDb } from '@/hooks/useLiftPeakDb';
 import { useStoreWhileVisible } from '@/hooks/useStoreWhileVisible';
 
 import { findLiftRegion, type LiftRegion } from './liftRegion';
@@ -16,7 +15,9 @@ export function useAdaptationStatus(): AdaptationStatus {
   const isAdaptiveOn = useStoreWhileVisible(stores.settings, ({ settings }) => settings.adaptiveOn);
   const isLiftAllowed = useStoreWhileVisible(stores.settings, ({ settings }) => settings.maxLiftDb > 0);
   const isReady = useStoreWhileVisible(stores.frame, ({ frame }) => frame?.estimatorState === 'ready');
-  const liftDb = useLiftPeakDb();
+  const liftDb = useStoreWhileVisible(stores.frame, ({ frame }) =>
+    frame === null ? 0 : Math.round(Math.max(0, ...frame.gainDb)),
+  );
   const region = useStoreWhileVisible(stores.frame, ({ frame }) =>
     frame !== null && liftDb > 0 ? findLiftRegion(frame.gainDb) : null,
   );

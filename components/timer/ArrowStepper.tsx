@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { getAdjustableProps } from '@/components/ui/adjustableProps';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { space, type TextVariant } from '@/theme';
 
 import { StepperArrow } from './StepperArrow';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ArrowStepperProps {
   name: string;
@@ -36,9 +35,12 @@ export function ArrowStepper({
 }: ArrowStepperProps): ReactElement {
   const { t } = useTranslation();
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'increment' && canIncrease) onStep(stepMinutes);
-    if (nativeEvent.actionName === 'decrement' && canDecrease) onStep(-stepMinutes);
+  function increase(): void {
+    if (canIncrease) onStep(stepMinutes);
+  }
+
+  function decrease(): void {
+    if (canDecrease) onStep(-stepMinutes);
   }
 
   return (
@@ -47,15 +49,12 @@ export function ArrowStepper({
         icon="chevron-up"
         accessibilityLabel={t('timer.stepper.increase', { name })}
         isEnabled={canIncrease}
-        onStep={() => onStep(stepMinutes)}
+        onStep={increase}
       />
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...getAdjustableProps(increase, decrease)}
         accessibilityLabel={name}
         aria-valuetext={spokenValue}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         style={styles.value}
       >
         <ThemedText variant={textVariant}>{text}</ThemedText>
@@ -65,7 +64,7 @@ export function ArrowStepper({
         icon="chevron-down"
         accessibilityLabel={t('timer.stepper.decrease', { name })}
         isEnabled={canDecrease}
-        onStep={() => onStep(-stepMinutes)}
+        onStep={decrease}
       />
     </View>
   );

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useScreenAnnouncement } from '@/components/layout/useScreenAnnouncement';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSession } from '@/hooks/appServices';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useStopTime } from '@/hooks/useStopTime';
 import { useStopTimeLabel } from '@/hooks/useStopTimeLabel';
 import { radii, space } from '@/theme';
@@ -27,7 +26,7 @@ export function TimerSummary(): ReactElement {
     isRunning && stopAt !== null ? stopAt : 0,
   );
   const stopTimeLabel = useStopTimeLabel();
-  useAnnouncement(useIsScreenVisible() ? stopTimeLabel : undefined);
+  useScreenAnnouncement(stopTimeLabel);
 
   function getDetail(style: DurationStyle): string {
     if (stopAt === null) return t('timer.details.off');

@@ -9,7 +9,6 @@ import { IconButton } from './IconButton';
 import { ThemedButton } from './ThemedButton';
 import { type IconName, ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
-import { useAnnouncement } from './useAnnouncement';
 import { useIsLargeText } from './useIsLargeText';
 
 export interface BannerAction {
@@ -28,7 +27,6 @@ interface ThemedBannerProps {
 export function ThemedBanner({ icon, title, detail, action, onDismiss }: ThemedBannerProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  useAnnouncement(title);
 
   return (
     <Alert style={styles.banner}>

@@ -1,18 +1,13 @@
 import { Slider, SliderFilledTrack, SliderThumb, SliderTrack } from '@gluestack-ui/themed';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
-import {
-  type AccessibilityActionEvent,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { type ColourToken, colourTokens, MIN_TARGET_SIZE, SLIDER_THUMB_SIZE } from '@/theme';
 import { clamp } from '@/utils/clamp';
 
+import { getAdjustableProps } from './adjustableProps';
 import { useSliderGesture } from './useSliderGesture';
 
 interface ThemedSliderProps {
@@ -35,7 +30,6 @@ interface ThemedSliderProps {
 }
 
 const TRACK_HEIGHT = 6;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
  * gluestack 1.1.73 draws the slider but does not get its input: on native it has no accessibility role, value
@@ -61,11 +55,6 @@ export function ThemedSlider({
     if (nextValue !== roundedValue) onChange(nextValue);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'increment') onIncrement();
-    if (nativeEvent.actionName === 'decrement') onDecrement();
-  }
-
   const gesture = useSliderGesture({
     name: accessibilityLabel,
     trackWidth,
@@ -77,15 +66,12 @@ export function ThemedSlider({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...getAdjustableProps(onIncrement, onDecrement)}
         accessibilityLabel={accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={maxValue}
         aria-valuenow={roundedValue}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - SLIDER_THUMB_SIZE)}
         style={[styles.target, style]}
       >

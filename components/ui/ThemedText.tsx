@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { type ColourToken, colourTokens, getMaxFontScale, textStyles, type TextVariant } from '@/theme';
 
-export interface ThemedTextProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
   colour?: ColourToken;
   isCentred?: boolean;

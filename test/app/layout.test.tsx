@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { VolumePanel } from '@/components/player/VolumePanel';
 import { createTestApp } from '@/test/fakes/createTestApp';
@@ -38,6 +39,18 @@ describe('launch', () => {
 
     expect(getPathname()).toBe('/');
   });
+});
+
+it.each([
+  [false, 'default'],
+  [true, 'fade'],
+])('with reduced motion %s, opens a screen with the %s transition', async (isReduced, expectedAnimation) => {
+  jest.mocked(useReducedMotion).mockReturnValue(isReduced);
+
+  await renderApp('/sound');
+
+  const nativeScreens = screen.UNSAFE_root.findAll(({ props }) => props.stackAnimation !== undefined);
+  expect(nativeScreens.at(-1).props.stackAnimation).toBe(expectedAnimation);
 });
 
 describe('notices', () => {
@@ -81,6 +94,15 @@ describe('notices', () => {
     expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
       ['The microphone is not available'],
     ]);
+  });
+
+  it('does not announce a notice while the phone is locked', async () => {
+    const { stores, adapters } = await renderApp();
+    await actAsync(() => adapters.system.setStatus({ isForeground: false }));
+
+    await actAsync(() => stores.notices.getState().showNotice('micUnavailable'));
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 });
 

@@ -36,6 +36,14 @@ it('shows the stop time', async () => {
   expect(screen.getByText('Stops at 06:30')).toBeOnTheScreen();
 });
 
+it('still shows the stop time during an interruption', async () => {
+  const { engine } = await renderPlayingNightScreen({ timerClockTime: '06:30' });
+
+  await actAsync(() => engine.emit('interrupted'));
+
+  expect(screen.getByText('Paused for other audio Stops at 06:30')).toBeOnTheScreen();
+});
+
 it('keeps playing after a short press on Stop', async () => {
   const { engine } = await renderPlayingNightScreen();
 

@@ -1,7 +1,14 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressControl } from '@/test/support/interactions';
 import { actAsync, renderApp } from '@/test/support/renderApp';
+
+async function renderPlayingApp() {
+  const app = await renderApp();
+  await actAsync(app.services.playback.play);
+  return app;
+}
 
 describe('a fresh install', () => {
   it('shows Pink at tone 50 with no timer', async () => {
@@ -40,9 +47,8 @@ describe('play and stop', () => {
   });
 
   it('offers Play again during the stop fade', async () => {
-    const { engine } = await renderApp();
+    const { engine } = await renderPlayingApp();
     engine.stop.mockReturnValue(new Promise(() => {}));
-    await pressControl('Play');
 
     await pressControl('Stop');
 
@@ -51,20 +57,32 @@ describe('play and stop', () => {
   });
 
   it('is ready again after a stop by the user', async () => {
-    await renderApp();
-    await pressControl('Play');
+    await renderPlayingApp();
 
     await pressControl('Stop');
 
     expect(screen.getByText('Ready')).toBeOnTheScreen();
     expect(screen.queryByText(/Stopped at/)).not.toBeOnTheScreen();
   });
+
+  it.each([
+    [200, 'playing'],
+    [600, 'stopped'],
+    [-3_600_000, 'stopped'],
+  ])('a second press %d ms after Play leaves the session %s', async (elapsedMs, expectedState) => {
+    const { adapters, stores } = await renderApp();
+    await pressControl('Play');
+    adapters.clock.advance(elapsedMs);
+
+    await pressControl('Stop');
+
+    expect(stores.session.getState().state).toBe(expectedState);
+  });
 });
 
 describe('stops that the user did not ask for', () => {
   it('says when the headphones disconnected', async () => {
-    const { engine, adapters } = await renderApp();
-    await pressControl('Play');
+    const { engine, adapters } = await renderPlayingApp();
 
     await actAsync(() => {
       adapters.clock.advance((4 * 60 + 12) * 60_000);
@@ -75,8 +93,7 @@ describe('stops that the user did not ask for', () => {
   });
 
   it('clears the reason at the next Play', async () => {
-    const { engine } = await renderApp();
-    await pressControl('Play');
+    const { engine } = await renderPlayingApp();
     await actAsync(() => engine.emit('routeLost'));
 
     await pressControl('Play');
@@ -84,9 +101,20 @@ describe('stops that the user did not ask for', () => {
     expect(screen.queryByText(/Stopped at/)).not.toBeOnTheScreen();
   });
 
+  it('announces the reason only once the phone is unlocked', async () => {
+    const { engine, adapters } = await renderPlayingApp();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await actAsync(() => adapters.system.setStatus({ isForeground: false }));
+
+    await actAsync(() => engine.emit('routeLost'));
+    expect(announce).not.toHaveBeenCalled();
+
+    await actAsync(() => adapters.system.setStatus({ isForeground: true }));
+    expect(announce.mock.calls).toEqual([['Stopped at 23:00: headphones disconnected']]);
+  });
+
   it('offers both Resume and Stop during an interruption', async () => {
-    const { engine } = await renderApp();
-    await pressControl('Play');
+    const { engine } = await renderPlayingApp();
 
     await actAsync(() => engine.emit('interrupted'));
 
@@ -96,8 +124,7 @@ describe('stops that the user did not ask for', () => {
   });
 
   it('plays again after Resume', async () => {
-    const { engine } = await renderApp();
-    await pressControl('Play');
+    const { engine } = await renderPlayingApp();
     await actAsync(() => engine.emit('interrupted'));
 
     await pressControl('Resume');

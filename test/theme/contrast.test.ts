@@ -25,7 +25,7 @@ function getContrast(foreground: string, backgroundLayers: string[]): number {
 }
 
 /** The opaque colours that can lie under everything else. Each glow is brightest at its centre. */
-const BACKDROPS: ColourToken[] = ['canvas', 'indigoGlow', 'tealGlow', 'sheet', 'raised', 'dock'];
+const BACKDROPS: ColourToken[] = ['canvas', 'indigoGlow', 'tealGlow', 'sheet', 'raised', 'bottomBar'];
 
 /** Returns the lowest contrast of `foreground` on `layers` over any backdrop. */
 function getLowestContrast(foreground: string, layers: ColourToken[]): number {

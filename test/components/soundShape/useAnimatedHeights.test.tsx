@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { ReducedMotionConfig, ReduceMotion, useAnimatedReaction } from 'react-native-reanimated';
 
-import { useGlidingHeights } from '@/components/soundShape/useGlidingHeights';
+import { useAnimatedHeights } from '@/components/soundShape/useAnimatedHeights';
 
 // The real animation engine, on Jest's timers: the mock finishes every animation at once.
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
@@ -14,7 +14,7 @@ const advanceMs = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durati
 async function renderBar({ isMotionReduced = false } = {}) {
   const writtenHeights: number[] = [];
   function Bar({ height }) {
-    const heights = useGlidingHeights([height]);
+    const heights = useAnimatedHeights([height]);
     useAnimatedReaction(
       () => heights.get(),
       ([writtenHeight]) => writtenHeights.push(writtenHeight),
