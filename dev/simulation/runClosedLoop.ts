@@ -56,12 +56,13 @@ export async function simulatePlayback(
 
 /** Feeds the output back to the microphone through `processBlock`. */
 export function runClosedLoop(options: ClosedLoopOptions): Promise<void> {
+  const pendingChanges = new Set(options.settingChanges);
   return simulatePlayback(options, (outputSamples, endSeconds, { services, adapters }) => {
     adapters.microphone.deliverSamples(options.processBlock(outputSamples));
-    for (const { atSeconds, settings } of options.settingChanges) {
-      const isDue =
-        atSeconds <= endSeconds && (atSeconds > endSeconds - BLOCK_SECONDS || endSeconds === BLOCK_SECONDS);
-      if (isDue) services.stores.settings.getState().updateSettings(settings);
+    for (const change of pendingChanges) {
+      if (change.atSeconds > endSeconds) continue;
+      services.stores.settings.getState().updateSettings(change.settings);
+      pendingChanges.delete(change);
     }
   });
 }
