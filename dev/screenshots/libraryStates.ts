@@ -1,7 +1,7 @@
 import { NOISE_COLOURS } from '@/types/settings';
 
 import { createSamplePreset } from '../preview/automation/samplePresets';
-import type { ScreenState, ScreenStates } from './screenState';
+import { createScrollStep, type ScreenState, type ScreenStates } from './screenState';
 
 const RAIN_SETTINGS = { colour: 'warmPink', tone: 62, volume: 0.5, adaptiveOn: true } as const;
 
@@ -59,7 +59,7 @@ export const ABOUT_STATES: ScreenStates = {
   'about-statements': { route: '/about' },
   'about-version': {
     route: '/about',
-    prepare: ({ getControl }) => getControl('button', 'Reset all settings').scrollIntoViewIfNeeded(),
+    prepare: createScrollStep('Reset all settings'),
   },
   'about-licences': { route: '/licences' },
   'about-reset': { route: '/about', prepare: ({ pressControl }) => pressControl('Reset all settings') },

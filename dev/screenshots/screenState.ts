@@ -10,6 +10,12 @@ export interface ScreenState extends LaunchOptions {
 
 export type ScreenStates = Record<string, ScreenState>;
 
+/** Returns a `prepare` step that scrolls the button into the middle of the screen, as far as possible. */
+export function createScrollStep(buttonName: string | RegExp): ScreenState['prepare'] {
+  return ({ getControl }) =>
+    getControl('button', buttonName).evaluate((button) => button.scrollIntoView({ block: 'center' }));
+}
+
 export const ADAPTIVE_SETTINGS = { adaptiveOn: true, micExplained: true };
 
 /** Plays with Adaptive Masking on, and captures while the room outline shows a snore. */

@@ -1,7 +1,13 @@
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES, NOISE_COLOURS } from '@/types/settings';
 
 import { createSamplePreset } from '../preview/automation/samplePresets';
-import { ADAPTIVE_SETTINGS, LIFTING_STATE, type ScreenState, type ScreenStates } from './screenState';
+import {
+  ADAPTIVE_SETTINGS,
+  createScrollStep,
+  LIFTING_STATE,
+  type ScreenState,
+  type ScreenStates,
+} from './screenState';
 
 /** The name prompt above the keyboard, after submitting `name` if there is one. */
 function createNamePromptState(name?: string): ScreenState {
@@ -70,15 +76,17 @@ export const ADAPTIVE_STATES: ScreenStates = {
   },
 };
 
+const CUSTOM_TIMER_STATE: ScreenState = { route: '/timer', prepare: createScrollStep(/^Stop (after|at) /) };
+
 export const TIMER_STATES: ScreenStates = {
   'timer-off': { route: '/timer' },
   'timer-chosen-stopped': { route: '/timer', settings: { timerMinutes: 45 } },
   'timer-running': { route: '/timer', settings: { timerMinutes: 480 }, isPlaying: true },
-  'timer-custom-minimum': { route: '/timer', settings: { timerMinutes: MIN_TIMER_MINUTES } },
-  'timer-custom-maximum': { route: '/timer', settings: { timerMinutes: MAX_TIMER_MINUTES } },
-  'timer-clock-time': { route: '/timer', settings: { timerClockTime: '06:30' } },
+  'timer-custom-minimum': { ...CUSTOM_TIMER_STATE, settings: { timerMinutes: MIN_TIMER_MINUTES } },
+  'timer-custom-maximum': { ...CUSTOM_TIMER_STATE, settings: { timerMinutes: MAX_TIMER_MINUTES } },
+  'timer-clock-time': { ...CUSTOM_TIMER_STATE, settings: { timerClockTime: '06:30' } },
   'timer-12-hour': {
-    route: '/timer',
+    ...CUSTOM_TIMER_STATE,
     conditions: { is12HourClock: true },
     settings: { timerClockTime: '10:30' },
   },

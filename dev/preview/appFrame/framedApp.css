@@ -1,6 +1,7 @@
-/* A phone has no permanent scroll bars, no text selection by dragging and no focus ring on text fields. */
+/* A phone has no permanent scroll bars, scroll anchoring, text selection by dragging or focus ring on fields. */
 .framed-app,
 .framed-app * {
+  overflow-anchor: none;
   scrollbar-width: none;
 }
 
