@@ -3,12 +3,13 @@ export type EstimatorState = 'settling' | 'probing' | 'ready';
 
 /**
  * One result of the room analysis, emitted every 250 ms and never stored. Each array has one value per band.
- * Levels are measured at the microphone, so only their differences have a meaning at the ear.
+ * Levels are measured at the microphone, so only their differences have a meaning at the ear. The bands above
+ * 7.1 kHz are not analysed, and all their levels are SILENCE_DB.
  */
 export interface AnalysisFrame {
   /** Capture time, in milliseconds since the output started. */
   t: number;
-  /** Room sound, with the generated noise removed. */
+  /** Room sound, with the generated noise removed. SILENCE_DB where none is detected. */
   roomBandsDb: Float64Array;
   /** The generated noise without lift. */
   noiseBandsDb: Float64Array;

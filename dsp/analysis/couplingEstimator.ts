@@ -71,19 +71,26 @@ export function createCouplingEstimator(): CouplingEstimator {
   let lowestGains: BandValues = createBandValues(() => Infinity);
   let estimate: CouplingEstimate | null = null;
   let previous: { estimate: CouplingEstimate; unliftedPowers: BandValues } | null = null;
+  let isCouplingMeasured = false;
   let blocksUntilEntry = 0;
 
-  /** A louder or different sound can distort more, which raises the gain that is ours. */
+  /** What was known for the previous sound can be too low for a louder or different one. */
   function relaxLowestGains(unliftedPowers: BandValues): void {
     if (previous === null) return;
-    const { baselinePowers } = previous.estimate;
-    const previousExposures = getDistortionExposures(previous.unliftedPowers);
+    const {
+      estimate: { apparentGains, baselinePowers },
+      unliftedPowers: previousPowers,
+    } = previous;
+    const previousExposures = getDistortionExposures(previousPowers);
     const exposures = getDistortionExposures(unliftedPowers);
-    lowestGains = lowestGains.map((gain, bandIndex) =>
-      baselinePowers[bandIndex] > 0
-        ? gain
-        : gain * Math.max(1, exposures[bandIndex] / previousExposures[bandIndex]),
-    );
+    lowestGains = lowestGains.map((gain, index) => {
+      // A coupling measured under steady sound has an error, which matters for the power that was added.
+      const errorGain = isCouplingMeasured ? (STEADY_MARGINS[index] - 1) * apparentGains[index] : 0;
+      const addedShare = Math.max(0, 1 - previousPowers[index] / unliftedPowers[index]);
+      // Where there is no steady sound to keep, the whole gain may be distortion.
+      const growth = baselinePowers[index] > 0 ? 1 : Math.max(1, exposures[index] / previousExposures[index]);
+      return growth * gain + addedShare * errorGain;
+    });
   }
 
   function computeEstimate(unliftedPowers: BandValues): CouplingEstimate {
@@ -123,6 +130,7 @@ export function createCouplingEstimator(): CouplingEstimator {
     },
     setCoupling(couplingGains) {
       lowestGains = couplingGains;
+      isCouplingMeasured = true;
       previous = null;
       restart();
     },

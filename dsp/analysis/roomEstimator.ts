@@ -20,7 +20,7 @@ export interface BlockContext {
 export interface RoomMeasurement {
   window: MeasuredWindow;
   estimate: CouplingEstimate;
-  /** Whether a probe has measured the coupling of the present path. */
+  /** Whether a probe has measured the coupling for the present sound and path. */
   isProbed: boolean;
 }
 
@@ -37,7 +37,8 @@ export function createRoomEstimator(): RoomEstimator {
   let windowBlocks: BandValues[] = [];
   let probeWindows: Record<'probeLow' | 'probeHigh', MeasuredWindow[]> = { probeLow: [], probeHigh: [] };
   let probedGains: BandValues | null = null;
-  let hasUsedInitialRoom = false;
+  /** Whether a probe or the initial room sound has set the coupling. */
+  let hasCoupling = false;
 
   function discardProbe(): void {
     probeWindows = { probeLow: [], probeHigh: [] };
@@ -49,11 +50,12 @@ export function createRoomEstimator(): RoomEstimator {
     if (probeLow.length === 0 || probeHigh.length === 0) return;
     probedGains = getProbedCoupling(probeLow, probeHigh, probedGains);
     coupling.setCoupling(probedGains);
+    hasCoupling = true;
   }
 
   function addToHistory(window: MeasuredWindow, initialRoomPowers: BandValues | null): void {
-    if (initialRoomPowers !== null && !hasUsedInitialRoom && probedGains === null) {
-      hasUsedInitialRoom = true;
+    if (initialRoomPowers !== null && !hasCoupling) {
+      hasCoupling = true;
       const measurement = { powers: window.powers, outputPowers: window.output.minPowers };
       coupling.setCoupling(getCouplingWithout(initialRoomPowers, measurement));
     }
@@ -75,6 +77,7 @@ export function createRoomEstimator(): RoomEstimator {
     },
     restart() {
       coupling.restart();
+      probedGains = null;
       discardProbe();
     },
   };

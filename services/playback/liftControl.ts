@@ -87,8 +87,9 @@ export function connectLiftControl(
     ({ settings: { adaptiveOn, adaptiveMode, response, maxLiftDb } }, { settings: previous }) => {
       if (previous.adaptiveOn && !adaptiveOn) startDecay();
       if (adaptiveMode !== previous.adaptiveMode || response !== previous.response) holdTarget = null;
-      if (maxLiftDb < previous.maxLiftDb)
+      if (maxLiftDb < previous.maxLiftDb) {
         setLift(liftDb.map((bandLiftDb) => getBandLiftDb(bandLiftDb, maxLiftDb)));
+      }
     },
   );
 }

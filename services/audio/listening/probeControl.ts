@@ -58,6 +58,7 @@ export function createProbeControl(
   }
 
   function postpone(): void {
+    isCouplingRequired = !isKnownQuiet;
     schedule.postpone();
     setGainDb(0);
   }
@@ -66,6 +67,7 @@ export function createProbeControl(
     isEnabled = adaptiveMode === 'all' && maxLiftDb > 0;
     if (isEnabled) return;
     isKnownQuiet = false;
+    isCouplingRequired = true;
     if (schedule.isActive()) postpone();
   }
 
@@ -106,7 +108,8 @@ export function createProbeControl(
     },
     postpone,
     handlePathChange(isReported) {
-      isCouplingRequired = isReported || !isKnownQuiet;
+      if (isReported) isKnownQuiet = false;
+      isCouplingRequired = !isKnownQuiet;
       if (isReported) schedule.postpone();
       else schedule.cancel();
       if (!output.isFadingOut()) setGainDb(0);

@@ -83,6 +83,16 @@ describe('after a restart', () => {
     expect(estimator.listen(1, 1 + 10, 1).baseline).toBeCloseTo(11 - 1.1 * STEADY_MARGINS[BAND]);
   });
 
+  it('does not trust a coupling measured under a hum at a much lower volume', () => {
+    const estimator = createEstimator();
+    estimator.setCoupling(fillBands(0));
+    estimator.listen(5, 10 + 1, 1);
+
+    estimator.restart();
+
+    expect(estimator.listen(1, 10 + 100, 100).baseline).toBe(0);
+  });
+
   it('takes the distortion of a higher volume for our own noise', () => {
     const estimator = createEstimator();
     estimator.listen(5, 1, 1);

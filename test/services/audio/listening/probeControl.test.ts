@@ -24,6 +24,10 @@ function createControl(settings = {}) {
         if (use === 'history') control.review({ ...levels, isProbed });
       }
     },
+    changeSound() {
+      isProbed = false;
+      control.postpone();
+    },
     changePath(isReported) {
       isProbed = false;
       control.handlePathChange(isReported);
@@ -93,6 +97,19 @@ it.each([
 
   control.changePath(isReported);
   control.listen(600);
+
+  expect(control.getProbeCount()).toBe(expectedProbeCount);
+});
+
+it.each([
+  ['again after a sound change with a fan running', 10, 2],
+  ['no more after a sound change in a silent room', 0, 1],
+])('probes %s', (_, steadyPower, expectedProbeCount) => {
+  const control = createControl();
+  control.listen(20, steadyPower);
+
+  control.changeSound();
+  control.listen(600, steadyPower);
 
   expect(control.getProbeCount()).toBe(expectedProbeCount);
 });

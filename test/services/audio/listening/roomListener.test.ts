@@ -103,10 +103,10 @@ describe('dispose', () => {
   });
 
   it('zeroes every buffer that is longer than a row of bands', () => {
-    const arrays: Float64Array[] = [];
+    const arrays: Float64Array<ArrayBuffer>[] = [];
     const OriginalArray = Float64Array;
-    const constructorSpy = jest.spyOn(globalThis, 'Float64Array').mockImplementation((argument) => {
-      arrays.push(new OriginalArray(argument));
+    const constructorSpy = jest.spyOn(globalThis, 'Float64Array').mockImplementation((...argumentList) => {
+      arrays.push(new OriginalArray(...argumentList));
       return arrays.at(-1)!;
     });
     const { listener, listen } = createListener();
