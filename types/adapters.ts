@@ -4,7 +4,7 @@ import type { NoiseColour } from './settings';
 
 export interface AudioSessionEvents {
   interruptionBegan(): void;
-  /** iOS does not always report the end, so there it is also emitted on returning to the foreground. */
+  /** iOS does not always report the end. */
   interruptionEnded(shouldResume: boolean): void;
   /** Headphones or a Bluetooth speaker disconnected, so the sound would move to the phone's speaker. */
   routeLost(): void;
@@ -28,6 +28,8 @@ export interface AudioSession extends Subscribable<AudioSessionEvents> {
 }
 
 export interface Microphone {
+  /** Whether `start` leaves a running output undisturbed, so that it may be retried while the user sleeps. */
+  readonly isStartGapless: boolean;
   /**
    * Delivers mono chunks of any length at SAMPLE_RATE_HZ; a chunk is valid only during the call. Rejects if
    * capture cannot start, after which a running output context needs `resume`.

@@ -5,6 +5,7 @@ import type { MediaSession, MediaSessionEvents, NowPlaying } from '@/types/adapt
 export interface SimulatedMediaSession extends MediaSession {
   /** Returns what the lock screen shows, or `null` while the controls are hidden. */
   getNowPlaying(): NowPlaying | null;
+  /** Also emits while the controls are hidden, as iOS does. */
   pressControl(control: keyof MediaSessionEvents): void;
 }
 
@@ -21,8 +22,6 @@ export function createSimulatedMediaSession(): SimulatedMediaSession {
       shownNowPlaying = null;
     },
     getNowPlaying: () => shownNowPlaying,
-    pressControl(control) {
-      if (shownNowPlaying !== null) emitter.emit(control);
-    },
+    pressControl: (control) => emitter.emit(control),
   };
 }

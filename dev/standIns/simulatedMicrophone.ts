@@ -16,6 +16,7 @@ export function createSimulatedMicrophone(): SimulatedMicrophone {
   let sampleListener: ((samples: Float32Array) => void) | undefined;
 
   return {
+    isStartGapless: false,
     async start(onSamples) {
       if (!isAvailable) throw new Error('Simulated microphone: unavailable');
       sampleListener = onSamples;

@@ -35,6 +35,7 @@ export function createAudioEngine(adapters: Adapters): AudioEngine {
       updateRoomListener();
       emitter.emit('micState', micState);
     },
+    onRetryDue: queueCaptureUpdate,
   });
 
   /** Keeps a room listener for exactly as long as the noise plays and the microphone delivers. */
@@ -56,6 +57,10 @@ export function createAudioEngine(adapters: Adapters): AudioEngine {
     await capture.open();
     // On iOS a failed recorder start leaves the output stopped.
     if (capture.getState() === 'unavailable') await run?.context.resume();
+  }
+
+  function queueCaptureUpdate(): void {
+    enqueue(updateCapture).catch(reportError);
   }
 
   async function openRun(isLatest: () => boolean): Promise<void> {
@@ -110,7 +115,10 @@ export function createAudioEngine(adapters: Adapters): AudioEngine {
   }
 
   function handleOutputLoss(event: 'interrupted' | 'stalled'): void {
-    if (settings === null) return void stopImmediately();
+    if (settings === null) {
+      void stopImmediately();
+      return;
+    }
     beginRequest();
     void suspendRun();
     emitter.emit(event);
@@ -141,7 +149,7 @@ export function createAudioEngine(adapters: Adapters): AudioEngine {
   });
   // Both systems can withhold the microphone from an app in the background.
   adapters.system.on('statusChanged', ({ isForeground }) => {
-    if (isForeground && capture.getState() === 'unavailable') enqueue(updateCapture).catch(reportError);
+    if (isForeground && capture.getState() === 'unavailable') queueCaptureUpdate();
   });
 
   return {
@@ -152,7 +160,7 @@ export function createAudioEngine(adapters: Adapters): AudioEngine {
       if (run !== null) {
         run.fadeIn();
         updateRoomListener();
-        enqueue(updateCapture).catch(reportError);
+        queueCaptureUpdate();
         return;
       }
       try {
@@ -178,7 +186,7 @@ export function createAudioEngine(adapters: Adapters): AudioEngine {
       if (settings === null) return;
       const hasToggled = adaptiveSettings.adaptiveOn !== settings.adaptiveOn;
       settings = { ...settings, ...adaptiveSettings };
-      if (hasToggled) enqueue(updateCapture).catch(reportError);
+      if (hasToggled) queueCaptureUpdate();
     },
     setLift: (liftDb) => run?.output.setLift(liftDb),
     setTimerFade: (remainingSeconds) => run?.output.setTimerFade(remainingSeconds),

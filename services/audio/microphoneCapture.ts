@@ -4,6 +4,7 @@ import type { MicState } from '@/types/session';
 
 /** Neither system reliably reports a lost microphone: its chunks stop, or hold only zeros. */
 const SIGNAL_TIMEOUT_SECONDS = 2;
+const RETRY_INTERVAL_SECONDS = 30;
 
 export interface MicrophoneCapture {
   getState(): MicState;
@@ -22,10 +23,12 @@ interface MicrophoneCaptureOptions extends Pick<
   /** Receives only chunks that hold a signal. */
   onSamples: (samples: Float32Array) => void;
   onStateChange: (state: MicState) => void;
+  /** Called periodically while the microphone is unavailable and `open` would not disturb the output. */
+  onRetryDue: () => void;
 }
 
 export function createMicrophoneCapture(options: MicrophoneCaptureOptions): MicrophoneCapture {
-  const { microphone, microphonePermission, reportError, onSamples, onStateChange } = options;
+  const { microphone, microphonePermission, reportError, onSamples, onStateChange, onRetryDue } = options;
   let state: MicState = 'off';
   let isRecorderOpen = false;
   let secondsWithoutSignal = 0;
@@ -52,7 +55,8 @@ export function createMicrophoneCapture(options: MicrophoneCaptureOptions): Micr
     await microphone.start(handleChunk);
     isRecorderOpen = true;
     secondsWithoutSignal = 0;
-    return 'granted';
+    // A retry succeeds only when a signal arrives, so that the banner does not disappear and return.
+    return state === 'unavailable' ? 'unavailable' : 'granted';
   }
 
   return {
@@ -71,9 +75,17 @@ export function createMicrophoneCapture(options: MicrophoneCaptureOptions): Micr
       await microphone[method]();
     },
     handleTick() {
-      if (state !== 'granted') return;
+      if (state === 'off') return;
       secondsWithoutSignal += BLOCK_SECONDS;
-      if (secondsWithoutSignal > SIGNAL_TIMEOUT_SECONDS) setState('unavailable');
+      if (state === 'granted' && secondsWithoutSignal > SIGNAL_TIMEOUT_SECONDS) setState('unavailable');
+      if (
+        state === 'unavailable' &&
+        microphone.isStartGapless &&
+        secondsWithoutSignal >= RETRY_INTERVAL_SECONDS
+      ) {
+        secondsWithoutSignal = 0;
+        onRetryDue();
+      }
     },
   };
 }

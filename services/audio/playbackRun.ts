@@ -14,7 +14,7 @@ export interface PlaybackRun {
   fadeOut(): Promise<void>;
   fadeIn(): void;
   checkForStall(): void;
-  /** Silences the run and ends its callbacks at once; closing the context has to wait for its turn. */
+  /** Silences the run and ends its callbacks at once; closing the context is queued. */
   mute(): void;
 }
 

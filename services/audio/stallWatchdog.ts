@@ -2,7 +2,7 @@ import type { Clock } from '@/types/adapters';
 
 const CHECK_INTERVAL_MS = 1000;
 
-/** One miss proves nothing: after a busy JavaScript thread, a timer can run before the ticks that are queued. */
+/** One missed check is not a stall: after a busy JavaScript thread, a timer can run before the ticks that are queued. */
 const MAX_MISSED_CHECK_COUNT = 2;
 
 export interface StallWatchdog {

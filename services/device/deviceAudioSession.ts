@@ -1,6 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { createNanoEvents } from 'nanoevents';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
 import type { AudioSession, AudioSessionEvents } from '@/types/adapters';
@@ -14,6 +14,7 @@ interface ActiveSession {
   externalOutputNames: string[];
   /** From the start of an interruption until the next successful `activate`. */
   isInterrupted: boolean;
+  hasFocus: boolean;
 }
 
 async function activateCategory(isMicrophoneRequired: boolean): Promise<void> {
@@ -56,37 +57,36 @@ export function createDeviceAudioSession(): AudioSession {
   }
 
   function handleInterruption({ type, shouldResume }: { type: string; shouldResume: boolean }): void {
+    if (session === null) return;
     if (type === 'ended') {
+      session.hasFocus = shouldResume;
       emitter.emit('interruptionEnded', shouldResume);
-      return;
+    } else {
+      session.hasFocus = false;
+      session.isInterrupted = true;
+      emitter.emit('interruptionBegan');
     }
-    if (session) session.isInterrupted = true;
-    emitter.emit('interruptionBegan');
+  }
+
+  /** A change of category or configuration can also move the sound to the phone's speaker. */
+  async function checkChangedRoute(): Promise<void> {
+    const names = await updateOutputNames();
+    if (names === null) return;
+    const isMovedToSpeaker = names.previous.length > 0 && names.current.length === 0;
+    emitter.emit(isMovedToSpeaker ? 'routeLost' : 'outputPathChanged');
   }
 
   /** Only iOS emits this event. */
   function handleRouteChange({ reason }: { reason: string }): void {
-    if (reason === 'OldDeviceUnavailable') {
-      emitter.emit('routeLost');
-    } else if (!session?.isInterrupted) {
-      // A call has its own route, so the outputs from before it are kept for `refreshRoute`.
-      updateOutputNames().catch(reportError);
-      emitter.emit('outputPathChanged');
-    }
-  }
-
-  /** iOS does not always report the end of an interruption. If it still lasts, `activate` rejects. */
-  function handleAppStateChange(appState: string): void {
-    if (Platform.OS === 'ios' && appState === 'active' && session?.isInterrupted) {
-      emitter.emit('interruptionEnded', true);
-    }
+    if (reason === 'OldDeviceUnavailable') emitter.emit('routeLost');
+    // A call has its own route, so the outputs from before it are kept for `refreshRoute`.
+    else if (!session?.isInterrupted) checkChangedRoute().catch(reportError);
   }
 
   async function openSession(): Promise<ActiveSession> {
     const externalOutputNames = await readExternalOutputNames();
     AudioManager.observeVolumeChanges(true);
     const subscriptions = [
-      AppState.addEventListener('change', handleAppStateChange),
       AudioManager.addSystemEventListener('interruption', guardHandler(handleInterruption)),
       AudioManager.addSystemEventListener('routeChange', guardHandler(handleRouteChange)),
       AudioManager.addSystemEventListener(
@@ -94,19 +94,24 @@ export function createDeviceAudioSession(): AudioSession {
         guardHandler(() => emitter.emit('outputPathChanged')),
       ),
     ];
-    return { subscriptions, externalOutputNames, isInterrupted: false };
+    return { subscriptions, externalOutputNames, isInterrupted: false, hasFocus: false };
   }
 
   return {
     isRoutePollingRequired: Platform.OS === 'android',
     on: (name, listener) => emitter.on(name, listener),
     async activate({ isMicrophoneRequired }) {
+      // A focus that is lost during this call must not be taken back from its new holder.
+      const hadFocus = session?.hasFocus ?? false;
       await setBackgroundAudioMode();
       await activateCategory(isMicrophoneRequired);
       session ??= await openSession();
-      session.isInterrupted = false;
-      // On Android this also requests the audio focus.
-      AudioManager.observeAudioInterruptions(true);
+      if (!hadFocus) {
+        session.hasFocus = true;
+        // On Android this also requests the audio focus.
+        AudioManager.observeAudioInterruptions(true);
+      }
+      session.isInterrupted = !session.hasFocus;
     },
     async deactivate() {
       if (session === null) return;

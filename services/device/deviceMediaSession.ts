@@ -54,13 +54,19 @@ export function createDeviceMediaSession(): MediaSession {
   const enqueue = createCommandQueue();
   let isShown = false;
 
-  const forwardAs = (name: keyof MediaSessionEvents): ((event: unknown) => void) =>
+  const createEventForwarder = (name: keyof MediaSessionEvents): ((event: unknown) => void) =>
     guardHandler(() => emitter.emit(name));
-  PlaybackNotificationManager.addEventListener('playbackNotificationPlay', forwardAs('play'));
-  PlaybackNotificationManager.addEventListener('playbackNotificationPause', forwardAs('stop'));
-  PlaybackNotificationManager.addEventListener('playbackNotificationStop', forwardAs('stop'));
-  PlaybackNotificationManager.addEventListener('playbackNotificationDismissed', forwardAs('dismissed'));
-  RecordingNotificationManager.addEventListener('recordingNotificationPause', forwardAs('stopListening'));
+  PlaybackNotificationManager.addEventListener('playbackNotificationPlay', createEventForwarder('play'));
+  PlaybackNotificationManager.addEventListener('playbackNotificationPause', createEventForwarder('stop'));
+  PlaybackNotificationManager.addEventListener('playbackNotificationStop', createEventForwarder('stop'));
+  PlaybackNotificationManager.addEventListener(
+    'playbackNotificationDismissed',
+    createEventForwarder('dismissed'),
+  );
+  RecordingNotificationManager.addEventListener(
+    'recordingNotificationPause',
+    createEventForwarder('stopListening'),
+  );
 
   async function show(nowPlaying: NowPlaying): Promise<void> {
     await PlaybackNotificationManager.show(getNotificationInfo(nowPlaying));

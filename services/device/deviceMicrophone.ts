@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { AudioRecorder } from 'react-native-audio-api';
 
 import type { Microphone } from '@/types/adapters';
@@ -58,11 +59,12 @@ export function createDeviceMicrophone(): Microphone {
       await showListeningNotification();
       await startCapture(onSamples);
     } catch (error) {
-      await stop();
+      // The notification stays, because a retry in the background could not regain the service type.
+      await stopCapture();
       await activateSessionCategory('playback');
       throw error;
     }
   }
 
-  return { start, suspend: stopCapture, stop };
+  return { isStartGapless: Platform.OS === 'android', start, suspend: stopCapture, stop };
 }

@@ -6,14 +6,14 @@ import { isSessionActive, isSessionEnded } from '@/utils/sessionState';
 
 import type { AppServices } from './appServices';
 
-/** Keeps the lock-screen controls in step with the session, and carries out their commands. */
+/** Keeps the lock-screen controls synchronised with the session, and executes their commands. */
 export function connectLockScreen(
   { playback, adaptive }: Pick<AppServices, 'playback' | 'adaptive'>,
   { session, settings, system }: AppStores,
   { mediaSession, reportError }: Pick<Adapters, 'mediaSession' | 'reportError'>,
 ): void {
   let shownNowPlaying: NowPlaying | null = null;
-  /** After a stop from the lock screen the controls stay, so that Play is offered in the same spot. */
+  /** After a stop from the lock screen the controls stay, so that Play is offered. */
   let isPlayOffered = false;
 
   function getNowPlaying(): NowPlaying | null {
@@ -43,10 +43,13 @@ export function connectLockScreen(
     updateControls();
   });
 
-  mediaSession.on('play', playback.play);
+  // iOS keeps delivering commands after the controls are hidden, such as Play from reconnected earbuds.
+  mediaSession.on('play', () => {
+    if (shownNowPlaying !== null) playback.play();
+  });
   mediaSession.on('stopListening', () => adaptive.setAdaptiveOn(false));
   mediaSession.on('stop', () => {
-    isPlayOffered = true;
+    isPlayOffered = shownNowPlaying !== null;
     playback.stop();
   });
   mediaSession.on('dismissed', () => {

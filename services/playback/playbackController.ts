@@ -20,8 +20,11 @@ import { isSessionActive } from '@/utils/sessionState';
 
 import { createSleepCountdown } from './sleepCountdown';
 
-/** An output that stalls this many times in a row, without one tick, is not coming back. */
+/** An output that stalls this many times in a row, without one tick, is treated as failed. */
 const MAX_CONSECUTIVE_STALL_COUNT = 3;
+
+/** Just after a call or a reset of its audio service, the system can refuse the output for a moment. */
+const RESTART_RETRY_DELAYS_MS = [0, 500, 1500, 3000];
 
 export interface PlaybackController {
   /** Starts or resumes. During the timer's final fade it restarts the timer, which restores the level. */
@@ -48,12 +51,12 @@ export function createPlaybackController(
   const isInterrupted = (): boolean => session.getState().state === 'interrupted';
 
   /** Ends the session at once. `reason` is `null` if the user asked for the stop. */
-  function endSession(reason: StopReason | null): void {
+  function endSession(reason: StopReason | null, state: 'stopped' | 'idle' = 'stopped'): void {
     beginRequest();
     engine.stopImmediately().catch(reportError);
     const stoppedAt = Math.min(clock.getTime(), session.getState().stopAt ?? Infinity);
     session.setState({
-      state: 'stopped',
+      state,
       startedAt: null,
       stopAt: null,
       timerStartedAt: null,
@@ -63,8 +66,7 @@ export function createPlaybackController(
   }
 
   function failSession(reason: 'outputFailed' | null): void {
-    endSession(reason);
-    session.setState({ state: 'idle' });
+    endSession(reason, 'idle');
     notices.getState().showNotice('outputFailed');
   }
 
@@ -74,7 +76,7 @@ export function createPlaybackController(
     else endSession(isActive() ? 'timer' : null);
   }
 
-  function startEngine(onFailure: () => void): void {
+  function startEngine(onFailure: (isLatest: () => boolean) => void): void {
     const isLatest = beginRequest();
     session.setState({ state: 'starting' });
     engine.start(settings.getState().settings).then(
@@ -86,7 +88,7 @@ export function createPlaybackController(
       },
       (error: unknown) => {
         reportError(error);
-        if (isLatest()) onFailure();
+        if (isLatest()) onFailure(isLatest);
       },
     );
   }
@@ -96,10 +98,19 @@ export function createPlaybackController(
     session.setState({ state: 'interrupted', isTimerFading: false });
   }
 
-  /** A failure means that the system still holds the output, so the session keeps waiting for it. */
-  function resumeIfInterrupted(): void {
-    if (isInterrupted()) enforceTimer();
-    if (isInterrupted()) startEngine(enterInterruption);
+  /** Starts the engine again without the user, who is probably asleep and cannot retry. */
+  function restartEngine(onFailure: () => void, retryIndex = 0): void {
+    if (countdown.getRemainingMs() <= 0) return endSession('timer');
+    startEngine((isLatest) => {
+      const retry = (): void => {
+        if (isLatest()) restartEngine(onFailure, retryIndex + 1);
+      };
+      const delayMs = RESTART_RETRY_DELAYS_MS[retryIndex];
+      if (retryIndex === RESTART_RETRY_DELAYS_MS.length) onFailure();
+      // The first retry uses no timer, so that a locked Android phone gets one too.
+      else if (delayMs === 0) retry();
+      else clock.setTimer(retry, delayMs);
+    });
   }
 
   function play(): void {
@@ -130,8 +141,7 @@ export function createPlaybackController(
   function rebuildOutput(): void {
     if (++consecutiveStallCount >= MAX_CONSECUTIVE_STALL_COUNT) return failSession('outputFailed');
     session.setState({ isTimerFading: false });
-    if (countdown.getRemainingMs() <= 0) endSession('timer');
-    else startEngine(() => failSession('outputFailed'));
+    restartEngine(() => failSession('outputFailed'));
   }
 
   engine.on('tick', () => {
@@ -141,8 +151,10 @@ export function createPlaybackController(
   engine.on('stalled', rebuildOutput);
   engine.on('interrupted', enterInterruption);
   engine.on('resumed', (isPlaybackAllowed) => {
-    if (isPlaybackAllowed) resumeIfInterrupted();
-    else if (isInterrupted()) endSession('otherAudio');
+    if (!isInterrupted()) return;
+    // If the system keeps refusing, it still holds the output, and may report another end.
+    if (isPlaybackAllowed) restartEngine(enterInterruption);
+    else endSession('otherAudio');
   });
   engine.on('routeLost', () => {
     if (isActive()) endSession('headphonesLost');
@@ -152,7 +164,7 @@ export function createPlaybackController(
       next.timerMinutes !== previous.timerMinutes || next.timerClockTime !== previous.timerClockTime;
     if (hasTimerChanged && isActive()) countdown.restart();
   });
-  // Nothing ticks during an interruption, so a timer stands in where the system lets it run.
+  // Nothing ticks during an interruption, so a timer is the fallback where the system runs it.
   let cancelExpiryTimer: (() => void) | undefined;
   session.subscribe(({ state, stopAt }) => {
     cancelExpiryTimer?.();

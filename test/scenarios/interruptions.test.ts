@@ -147,12 +147,13 @@ describe.each(['ios', 'android'])('on a locked %s phone', (platform) => {
       expect(stoppedAt - disconnectionTime).toBeLessThanOrEqual(250);
     });
 
-    it('starts nothing when they reconnect', async () => {
+    it('starts nothing when they reconnect and send Play', async () => {
       const { phone, audioSession } = await createLockedPhone();
       audioSession.disconnectHeadphones();
       await phone.advanceSeconds(1);
 
       audioSession.changeOutputPath();
+      phone.adapters.mediaSession.pressControl('play');
       await phone.advanceSeconds(5);
 
       expect(phone.getHeldResources()).toEqual([]);

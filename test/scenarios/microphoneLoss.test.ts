@@ -67,7 +67,7 @@ describe('the microphone', () => {
 
     phone.adapters.microphone.setAvailable(true);
     phone.setLocked(false);
-    await phone.advanceSeconds(0);
+    await phone.advanceSeconds(0.25);
 
     expect(phone.getSession().micState).toBe('granted');
   });

@@ -44,11 +44,22 @@ describe('an output that stalls', () => {
     expect(phone.getOutputGain()).toBeGreaterThan(0);
   });
 
-  it('ends the session with the reason when the rebuild fails', async () => {
+  it('is rebuilt although the system refuses the output at first', async () => {
+    const phone = await createStalledPhone();
+    phone.faults.isOutputRefused = true;
+    await phone.advanceSeconds(4);
+
+    phone.faults.isOutputRefused = false;
+    await phone.advanceSeconds(5);
+
+    expect(phone.getOutputGain()).toBeGreaterThan(0);
+  });
+
+  it('ends the session with the reason when every rebuild fails', async () => {
     const phone = await createStalledPhone();
     phone.faults.isOutputRefused = true;
 
-    await phone.advanceSeconds(5);
+    await phone.advanceSeconds(10);
 
     expect(phone.getSession()).toMatchObject({ state: 'idle', automaticStop: { reason: 'outputFailed' } });
   });

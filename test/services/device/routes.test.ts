@@ -123,3 +123,13 @@ describe('other path changes', () => {
     });
   });
 });
+
+describeOn('ios', () => {
+  it('stops when a change of category moves the sound from earbuds to the speaker', async () => {
+    const app = await launchLockedWithOutput(EARBUDS);
+
+    await app.changeRoute([], 'CategoryChange');
+
+    expect(app.getSession()).toMatchObject({ state: 'stopped', automaticStop: { reason: 'headphonesLost' } });
+  });
+});
