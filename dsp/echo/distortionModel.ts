@@ -11,6 +11,9 @@ import { createDistortionSpectrum, getDistortionPeakFactor } from './distortionS
 const MAX_DISTORTION_RATIO = convertDbToPower(-22.5);
 const REFERENCE_OUTPUT_POWER = convertDbToPower(-31);
 
+/** The part of the distortion that grows with the cube of the output, not the square. */
+const THIRD_ORDER_SHARE = 0.08;
+
 /** A window cannot show that the distortion is below this share of the linear residual. */
 const MIN_MEASURABLE_SHARE = 0.2;
 
@@ -48,8 +51,10 @@ export function createDistortionModel(): DistortionModel {
     const { spectrum, totalPower } = unlifted;
     // Fan's wobble and the path gain have changed the unlifted level since `spectrum` was computed.
     const levelCorrection = (totalPower / sumRange(unliftedPowers)) ** 2;
+    const liftRatio = sumRange(powers) / sumRange(unliftedPowers);
+    const scale = levelCorrection * (1 + THIRD_ORDER_SHARE * (liftRatio - 1));
     return getSpectrum(powers).map(
-      (power, index) => (unliftedPowers[index] * levelCorrection * power) / spectrum[index],
+      (power, index) => (unliftedPowers[index] * scale * power) / spectrum[index],
     );
   }
 

@@ -6,7 +6,7 @@ import type { BufferPool } from '@/dsp/analysis/bufferPool';
 import { createAlignmentCheckTrigger } from './alignmentCheck';
 import { createDelayCorrelator } from './delayCorrelation';
 import { type BlockPosition, type Correlate, createDelayTracker } from './delayTracker';
-import { computeResidualPowers, SECOND_TAP_DELAY } from './echoFit';
+import { removeEcho, SECOND_TAP_DELAY } from './echoFit';
 import { createReferenceReader, type SourceBlockReader } from './referenceReader';
 
 /** The band powers of one microphone block, smoothed over +-2 bands. */
@@ -52,7 +52,7 @@ export function createEchoCanceller(pool: BufferPool, getSourceBlock: SourceBloc
 
       transformBlock(readReference(sourceIndex), firstTap);
       transformBlock(readReference(sourceIndex - SECOND_TAP_DELAY), secondTap);
-      computeResidualPowers({ microphone, firstTap, secondTap }, binPowers);
+      removeEcho({ microphone, firstTap, secondTap }, binPowers);
       const residualPowers = smoothBands(groupBinsIntoBands(binPowers));
       const isAligned =
         !isCheckDue(totalPowers, residualPowers) ||

@@ -1,5 +1,5 @@
 import { ANALYSED_BIN_COUNT } from '@/dsp/analysis/analysisFormat';
-import { BIN_POWER_SCALE, type BlockSpectrum } from '@/dsp/analysis/blockSpectrum';
+import type { BlockSpectrum } from '@/dsp/analysis/blockSpectrum';
 
 /**
  * The second reference is the first, 3 ms later. A mix of the two follows the group delay of the speaker and
@@ -20,12 +20,12 @@ export interface EchoFitInput {
 }
 
 /**
- * Returns the least-squares residual of Y = g A + h B over one group of bins. With <P, Q> = sum(P conj(Q)), and
- * C = B - A <B, A> / <A, A> as the part of B that is orthogonal to A:
+ * Returns the share of Y that the least-squares fit Y = g A + h B leaves, over one group of bins.
+ * With <P, Q> = sum(P conj(Q)), and C = B - A <B, A> / <A, A> as the part of B that is orthogonal to A:
  *
- *     residual = <Y, Y> - |<Y, A>|^2 / <A, A> - |<Y, C>|^2 / <C, C>
+ *     share = 1 - (|<Y, A>|^2 / <A, A> + |<Y, C>|^2 / <C, C>) / <Y, Y>
  */
-function getGroupResidual({ microphone, firstTap, secondTap }: EchoFitInput, startBin: number): number {
+function getResidualShare({ microphone, firstTap, secondTap }: EchoFitInput, startBin: number): number {
   let yy = 0;
   let aa = 0;
   let bb = 0;
@@ -63,17 +63,16 @@ function getGroupResidual({ microphone, firstTap, secondTap }: EchoFitInput, sta
   const ycImaginary = ybImaginary - (yaReal * abImaginary + yaImaginary * abReal) / aa;
   const firstEcho = (yaReal * yaReal + yaImaginary * yaImaginary) / aa;
   const secondEcho = (ycReal * ycReal + ycImaginary * ycImaginary) / cc;
-  return yy - firstEcho - secondEcho;
+  return 1 - (firstEcho + secondEcho) / yy;
 }
 
 /**
- * Writes to `residualPowers` the microphone power per bin that the references do not explain. The fit is made
- * afresh in each block and never stored, so it needs no step size, double-talk detector or drift estimate.
+ * Reduces the microphone's `binPowers`, in place, to what the references do not explain. The fit is made afresh
+ * in each block and never stored, so it needs no step size, double-talk detector or drift estimate.
  */
-export function computeResidualPowers(input: EchoFitInput, residualPowers: Float64Array): void {
-  const scale = (BIN_POWER_SCALE * RESIDUAL_CORRECTION) / GROUP_BIN_COUNT;
+export function removeEcho(input: EchoFitInput, binPowers: Float64Array): void {
   for (let startBin = 0; startBin < ANALYSED_BIN_COUNT; startBin += GROUP_BIN_COUNT) {
-    const binPower = scale * getGroupResidual(input, startBin);
-    for (let bin = startBin; bin < startBin + GROUP_BIN_COUNT; bin++) residualPowers[bin] = binPower;
+    const scale = RESIDUAL_CORRECTION * getResidualShare(input, startBin);
+    for (let bin = startBin; bin < startBin + GROUP_BIN_COUNT; bin++) binPowers[bin] *= scale;
   }
 }

@@ -2,7 +2,7 @@ import { ANALYSED_BIN_COUNT } from '@/dsp/analysis/analysisFormat';
 import { sumRange } from '@/dsp/analysis/bandValues';
 import { computeBinPowers } from '@/dsp/analysis/blockSpectrum';
 import { convertPowerToDb } from '@/dsp/decibels';
-import { computeResidualPowers, SECOND_TAP_DELAY } from '@/dsp/echo/echoFit';
+import { removeEcho, SECOND_TAP_DELAY } from '@/dsp/echo/echoFit';
 import { createNoise, getBlockSpectrum } from '@/test/support/signals';
 
 const START_INDEX = 1500;
@@ -19,7 +19,8 @@ function measureResidualDb(microphoneSamples: Float64Array, comparedSamples = mi
   const microphone = getBlockSpectrum(microphoneSamples);
   const firstTap = getBlockSpectrum(SOURCE, START_INDEX);
   const secondTap = getBlockSpectrum(SOURCE, START_INDEX - SECOND_TAP_DELAY);
-  computeResidualPowers({ microphone, firstTap, secondTap }, binPowers);
+  computeBinPowers(microphone, binPowers);
+  removeEcho({ microphone, firstTap, secondTap }, binPowers);
   return convertPowerToDb(sumRange(binPowers) / comparedPower);
 }
 

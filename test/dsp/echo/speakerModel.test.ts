@@ -23,13 +23,15 @@ function update(model, gains, liftRatio = 1, residualRatio = 1) {
 const getMidrangeRatio = (model, liftRatio) =>
   model.getUnmodelledPowers(createOutput(liftRatio))[MIDRANGE] / BAND_POWER;
 
+const EXPECTED_RATIO_AT_6_DB = 0.92 * 4 ** 2 + 0.08 * 4 ** 3 - 4;
+
 describe('distortion', () => {
   it('is nothing extra without lift', () => {
     expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 1)).toBeCloseTo(0);
   });
 
-  it('grows with the square of the lift, less the linear growth', () => {
-    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 4)).toBeCloseTo(4 ** 2 - 4);
+  it('grows with the square of the lift and partly its cube, less the linear growth', () => {
+    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 4)).toBeCloseTo(EXPECTED_RATIO_AT_6_DB);
   });
 
   it('is negligible where the residual is as loud as the echo', () => {
@@ -45,9 +47,9 @@ describe('distortion', () => {
   });
 
   it('keeps its bound after a lifted window that has grown with the square', () => {
-    const model = update(createSpeakerModel(), GAINS, 16, 16 ** 2);
+    const model = update(createSpeakerModel(), GAINS, 16, 2 * 16 ** 2);
 
-    expect(getMidrangeRatio(model, 4)).toBeCloseTo(4 ** 2 - 4);
+    expect(getMidrangeRatio(model, 4)).toBeCloseTo(EXPECTED_RATIO_AT_6_DB);
   });
 });
 
