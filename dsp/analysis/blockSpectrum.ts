@@ -15,7 +15,7 @@ const TAPER_LENGTH = 300;
 const WINDOW_ENERGY = SEGMENT_LENGTH - 2 * TAPER_LENGTH * (1 - 3 / 8);
 
 /** Scales |Y|^2, summed over both segments, so that the bins add up to the signal's mean square. */
-export const BIN_POWER_SCALE = 1 / (FFT_SIZE * WINDOW_ENERGY);
+const BIN_POWER_SCALE = 1 / (FFT_SIZE * WINDOW_ENERGY);
 
 /** The transforms of a block's two halves, as interleaved real and imaginary parts. */
 export type BlockSpectrum = readonly [Float64Array, Float64Array];
