@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ThemedButton } from '@/components/ui/ThemedButton';
 import { useAppServices, useSession } from '@/hooks/appServices';
+import { i18nInstance } from '@/i18n';
 import { isSessionActive } from '@/utils/sessionState';
 
 import { MessageScreen } from './MessageScreen';
 
 /** Replaces the screens after a render error. Playback runs outside React, so it continues and can be stopped. */
 export function ScreenError({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  // This renders outside AppProviders, and possibly before anything else has used the instance.
+  const { t } = useTranslation('translation', { i18n: i18nInstance });
   const { playback, reportError } = useAppServices();
   const isActive = useSession((session) => isSessionActive(session.state));
 
