@@ -78,6 +78,8 @@ const config: ExpoConfig = {
         disableStaticExternalLibs: true,
       },
     ],
+    // Registers the icon font, which autolinking copies into the app, with iOS.
+    '@react-native-vector-icons/ionicons',
     './plugins/withOfflineRelease',
   ],
 };

@@ -10,13 +10,11 @@ const MAX_BUNDLE_BYTES = 6_000_000;
 /** The first 8 bytes of every Hermes bytecode file. */
 const HERMES_MAGIC_HEX = 'c61fbc03c103191f';
 
-/** The fonts that the screens use. An import of a font package's index would add all of its weights. */
-const EXPECTED_FONT_FILE_NAMES = [
-  'Ionicons.ttf',
-  'Manrope_300Light.ttf',
-  'Manrope_500Medium.ttf',
-  'Manrope_700Bold.ttf',
-];
+/**
+ * The text fonts. An import of a font package's index would add all of its weights. The native build already
+ * contains Ionicons.ttf, so an exported copy would be a duplicate.
+ */
+const EXPECTED_FONT_FILE_NAMES = ['Manrope_300Light.ttf', 'Manrope_500Medium.ttf', 'Manrope_700Bold.ttf'];
 
 /** Returns one message for each way in which a platform's export is not fit for release. */
 export function findExportProblems({ bundle, sourcePaths, assetFileNames }: PlatformExport): string[] {

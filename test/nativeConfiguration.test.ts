@@ -109,6 +109,7 @@ describe('the generated iOS project', () => {
     ['UIBackgroundModes', '<array><string>audio</string></array>'],
     ['NSMicrophoneUsageDescription', '<string>Evenhush listens to the room'],
     ['ITSAppUsesNonExemptEncryption', '<false/>'],
+    ['UIAppFonts', '<array><string>Ionicons.ttf</string></array>'],
     ['UIUserInterfaceStyle', '<string>Dark</string>'],
     ['UIStatusBarStyle', '<string>UIStatusBarStyleLightContent</string>'],
   ])('sets %s', (key, valueXml) => {

@@ -4,16 +4,10 @@ import { useEffect, useState } from 'react';
 import { useAppServices } from '@/hooks/appServices';
 import { fontSources } from '@/theme';
 
-/** The icon font is loaded with the others, so that the first frame has its icons. */
-const ALL_FONT_SOURCES = {
-  ...fontSources,
-  Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
-};
-
 /** Returns whether the stored settings and the fonts have loaded. If a font fails, the system font serves. */
 export function useIsAppReady(): boolean {
   const { ready, reportError } = useAppServices();
-  const [areFontsLoaded, fontError] = useFonts(ALL_FONT_SOURCES);
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
   const [areSettingsLoaded, setAreSettingsLoaded] = useState(false);
 
   useEffect(() => {

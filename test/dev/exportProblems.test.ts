@@ -5,7 +5,7 @@ const createBytecode = (byteCount) => Buffer.concat([Buffer.from('c61fbc03c10319
 const VALID_EXPORT = {
   bundle: createBytecode(6_000_000),
   sourcePaths: ['/index.ts', '/node_modules/some-library/dev/index.js'],
-  assetFileNames: ['Ionicons.ttf', 'back-icon.png'],
+  assetFileNames: ['Manrope_500Medium.ttf', 'back-icon.png'],
 };
 
 it('accepts an export at the size limit', () => {
@@ -19,6 +19,7 @@ it.each([
   ['/test/fakes/fakeAudioEngine.ts', { sourcePaths: ['/index.ts', '/test/fakes/fakeAudioEngine.ts'] }],
   ['does not list /index.ts', { sourcePaths: ['index.ts', 'dev/rooms/hum.ts'] }],
   ['MaterialSymbols_400Regular.ttf', { assetFileNames: ['MaterialSymbols_400Regular.ttf'] }],
+  ['Ionicons.ttf', { assetFileNames: ['Ionicons.ttf'] }],
 ])('reports %s', (expectedText, change) => {
   expect(findExportProblems({ ...VALID_EXPORT, ...change })).toEqual([expect.stringContaining(expectedText)]);
 });
