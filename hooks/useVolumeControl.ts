@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { getVolumePercent } from '@/utils/volumePercent';
 import { getDecreasedVolume, getIncreasedVolume } from '@/utils/volumeSteps';
 
@@ -16,12 +18,16 @@ interface VolumeControl {
 export function useVolumeControl(): VolumeControl {
   const { getState } = useAppServices().stores.settings;
   const percent = useSettings(({ volume }) => getVolumePercent(volume));
-  const { setVolume } = getState();
 
-  return {
-    percent,
-    setPercent: (nextPercent) => setVolume(nextPercent / 100),
-    increaseVolume: () => setVolume(getIncreasedVolume(getState().settings.volume)),
-    decreaseVolume: () => setVolume(getDecreasedVolume(getState().settings.volume)),
-  };
+  // Stable callbacks keep the volume buttons from rendering during a drag.
+  const actions = useMemo(() => {
+    const { setVolume } = getState();
+    return {
+      setPercent: (nextPercent: number) => setVolume(nextPercent / 100),
+      increaseVolume: () => setVolume(getIncreasedVolume(getState().settings.volume)),
+      decreaseVolume: () => setVolume(getDecreasedVolume(getState().settings.volume)),
+    };
+  }, [getState]);
+
+  return { percent, ...actions };
 }

@@ -9,7 +9,7 @@ import { ThemedIcon } from '@/components/ui/ThemedIcon';
 import { ThemedPressable } from '@/components/ui/ThemedPressable';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
-import { useAppServices, useSettings } from '@/hooks/appServices';
+import { useAppServices } from '@/hooks/appServices';
 import { useStoreWhileVisible } from '@/hooks/useStoreWhileVisible';
 import { space } from '@/theme';
 import { getToneName } from '@/utils/toneName';
@@ -20,8 +20,8 @@ const PADDING = 10;
 export function SoundPill(): ReactElement {
   const { t } = useTranslation();
   const { stores } = useAppServices();
-  const colour = useSettings((settings) => settings.colour);
-  // A drag of the tone slider on Sound must not render the covered Player.
+  // A change on Sound must not render the covered Player.
+  const colour = useStoreWhileVisible(stores.settings, ({ settings }) => settings.colour);
   const tone = useStoreWhileVisible(stores.settings, ({ settings }) => settings.tone);
   const buttonSize = useIsShortWindow() ? 56 : 76;
   const colourName = t(`common.colours.${colour}`);

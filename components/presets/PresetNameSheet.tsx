@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
+import { useSettings } from '@/hooks/appServices';
 import type { SavePresetError } from '@/hooks/usePresets';
 import type { PresetSettings } from '@/types/settings';
 
@@ -12,7 +13,8 @@ import { PresetSummary } from './PresetSummary';
 interface PresetNameSheetProps {
   isOpen: boolean;
   title: string;
-  settings: PresetSettings;
+  /** The settings to summarise. The default is the current settings. */
+  settings?: PresetSettings;
   currentName?: string;
   /** Returns the reason for a refusal, or null if the name was accepted, which closes the sheet. */
   onSubmit: (name: string) => SavePresetError | null;
@@ -46,7 +48,7 @@ export function PresetNameSheet({
 
   return (
     <ModalSheet isOpen={isOpen} onClose={onClose} title={title}>
-      {doesSummaryFitAboveKeyboard && <PresetSummary settings={settings} tileSize={52} />}
+      {doesSummaryFitAboveKeyboard && <SheetSummary settings={settings} />}
       <PresetNameForm
         initialName={draftName ?? currentName}
         onChangeName={setDraftName}
@@ -55,4 +57,10 @@ export function PresetNameSheet({
       />
     </ModalSheet>
   );
+}
+
+/** Mounted only while the sheet shows, so that a slider drag does not render a closed sheet. */
+function SheetSummary({ settings }: Pick<PresetNameSheetProps, 'settings'>): ReactElement {
+  const summarisedSettings = useSettings((currentSettings) => settings ?? currentSettings);
+  return <PresetSummary settings={summarisedSettings} tileSize={52} />;
 }

@@ -17,6 +17,9 @@ import { PresetRow } from './PresetRow';
 /** The rows of this many screen heights stay mounted. */
 const WINDOW_SIZE = 7;
 
+/** The rows that the tallest phone shows. The screen opens once they have rendered. */
+const INITIAL_ROW_COUNT = 8;
+
 interface PresetRowsProps {
   ref: Ref<FlatList<Preset>>;
   /** Space after the last row, in dp, for whatever floats over the list. */
@@ -48,6 +51,7 @@ export function PresetRows({ ref, bottomInset, onAction, onOpenMenu }: PresetRow
       data={newestFirstPresets}
       renderItem={renderRow}
       itemLayoutAnimation={LinearTransition}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       indicatorStyle="white"
       alwaysBounceVertical={false}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { ThemedButton } from '@/components/ui/ThemedButton';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { useSettings } from '@/hooks/appServices';
+import { useAppServices } from '@/hooks/appServices';
 import { type SavePresetError, usePresets } from '@/hooks/usePresets';
 import { normalisePresetName } from '@/utils/presetName';
 import { MAX_PRESET_COUNT } from '@/utils/presetSettings';
@@ -20,12 +20,12 @@ interface SavePresetSheetProps {
 /** Saves the current settings under a name. At the preset limit it refuses before anything is typed. */
 export function SavePresetSheet({ isOpen, onSaved, onClose }: SavePresetSheetProps): ReactElement {
   const { t } = useTranslation();
-  const currentSettings = useSettings((settings) => settings);
+  const { stores } = useAppServices();
   const savePreset = usePresets((state) => state.savePreset);
   const isAtLimit = usePresets((state) => state.presets.length >= MAX_PRESET_COUNT);
 
   function submitName(name: string): SavePresetError | null {
-    const error = savePreset(name, currentSettings);
+    const error = savePreset(name, stores.settings.getState().settings);
     if (!error) onSaved(normalisePresetName(name));
     return error;
   }
@@ -35,7 +35,6 @@ export function SavePresetSheet({ isOpen, onSaved, onClose }: SavePresetSheetPro
       <PresetNameSheet
         isOpen={isOpen && !isAtLimit}
         title={t('presets.prompt.saveTitle')}
-        settings={currentSettings}
         onSubmit={submitName}
         onClose={onClose}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ColourToken, colourTokens, radii } from '@/theme';
@@ -14,7 +14,7 @@ interface IconButtonProps extends Omit<ThemedPressableProps, 'children'> {
   variant?: 'filled' | 'plain';
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   iconSize,
   colour = 'text',
@@ -30,7 +30,7 @@ export function IconButton({
       <ThemedIcon name={icon} size={iconSize} colour={colour} />
     </ThemedPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

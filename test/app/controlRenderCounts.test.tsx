@@ -28,6 +28,7 @@ it('renders only the volume panel during a volume drag', async () => {
   await dragSlider('Volume', 0.1);
 
   expect(getRenderedProps(ThemedText, 'children')).toEqual(new Set(['Volume', '60%']));
+  expect(ThemedPressable).not.toHaveBeenCalled();
 });
 
 it('renders no other text, on Sound or on the covered Player, during a tone drag', async () => {
@@ -41,6 +42,15 @@ it('renders no other text, on Sound or on the covered Player, during a tone drag
     new Set(['Tone', 60, 'Airy', 'Soft', 'Warm', 'Dark']),
   );
   expect(ThemedPressable).not.toHaveBeenCalled();
+});
+
+it('renders only two tiles and the pill on Sound for a colour change', async () => {
+  await renderApp('/sound');
+  jest.clearAllMocks();
+
+  await pressControl('White');
+
+  expect(getRenderedProps(ThemedPressable, 'accessibilityLabel')).toEqual(new Set(['Pink', 'White', 'Play']));
 });
 
 it('renders only the max lift panel during its drag', async () => {
