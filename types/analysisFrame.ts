@@ -22,4 +22,6 @@ export interface AnalysisFrame {
   estimatorState: EstimatorState;
   /** Whether the echo canceller removed our own noise from this frame's window. */
   isCancellingEcho: boolean;
+  /** The share of the uncancelled bass that may be the speaker's distortion, from 0 to 1. */
+  distortionShare: number;
 }

@@ -2,6 +2,7 @@ import { type BandValues, createBandValues, sumRange, ZERO_BANDS } from '@/dsp/a
 import type { MeasuredWindow } from '@/dsp/analysis/couplingEstimator';
 import { DETECTION_MARGINS } from '@/dsp/analysis/detectionMargins';
 import type { OutputLevels } from '@/dsp/analysis/outputHistory';
+import { getBandPosition } from '@/dsp/bands';
 import { convertDbToPower } from '@/dsp/decibels';
 import { clamp } from '@/utils/clamp';
 
@@ -14,11 +15,22 @@ const REFERENCE_OUTPUT_POWER = convertDbToPower(-31);
 /** The part of the distortion that grows with the cube of the output, not the square. */
 const THIRD_ORDER_SHARE = 0.08;
 
+/**
+ * Once lift has tripled the output power, the distortion comes in bursts and compresses the echo. The bound then
+ * grows by this share for each further multiple of the unlifted power, so that a burst cannot renew the lift.
+ */
+const HEADROOM_START_LIFT_RATIO = 3;
+const HEADROOM_PER_LIFT_RATIO = 0.2;
+
 /** A window cannot show that the distortion is below this share of the linear residual. */
 const MIN_MEASURABLE_SHARE = 0.2;
 
 /** Each update relaxes the learned bound by this factor, so that one low measurement does not last all night. */
 const RELAXATION_FACTOR = 1.005;
+
+/** Snoring and traffic are strongest from 100 to 250 Hz, where the detection margin is also highest. */
+export const BASS_START_INDEX = Math.round(getBandPosition(100));
+const BASS_END_INDEX = Math.round(getBandPosition(250));
 
 /** The apparent gains of the microphone before and after echo cancellation. */
 export interface EchoPathGains {
@@ -31,6 +43,8 @@ export interface DistortionModel {
   update(gains: EchoPathGains, window: MeasuredWindow): void;
   /** Returns an upper bound of the distortion, beyond the part that the residual gains already predict. */
   getPowers(output: OutputLevels): BandValues;
+  /** Returns the mean share of the unlifted residual in the bass that may be distortion. */
+  getBassShare(): number;
 }
 
 /**
@@ -43,6 +57,7 @@ export function createDistortionModel(): DistortionModel {
   let distortionRatios: BandValues = createBandValues(() => MAX_DISTORTION_RATIO);
   /** The part of each residual gain that may be distortion. */
   let distortionGains = ZERO_BANDS;
+  let bassShare = 0;
   let unlifted: { spectrum: BandValues; totalPower: number; peakFactor: number } | null = null;
 
   /** Returns the output powers at which a linear path would grow as much as the distortion of `powers` does. */
@@ -83,12 +98,17 @@ export function createDistortionModel(): DistortionModel {
       distortionGains = gainsPerRatio.map((gain, index) =>
         Math.min(residualGains[index], gain * distortionRatios[index]),
       );
+      const shares = distortionGains.map((gain, index) => gain / residualGains[index]);
+      bassShare = sumRange(shares, BASS_START_INDEX, BASS_END_INDEX) / (BASS_END_INDEX - BASS_START_INDEX);
     },
+    getBassShare: () => bassShare,
     getPowers({ unliftedPowers, maxPowers }) {
       const peakFactor = unlifted?.peakFactor ?? 1;
+      const liftRatio = sumRange(maxPowers) / sumRange(unliftedPowers);
+      const headroom = 1 + HEADROOM_PER_LIFT_RATIO * Math.max(0, liftRatio - HEADROOM_START_LIFT_RATIO);
       return getEquivalentPowers(maxPowers, unliftedPowers).map((equivalentPower, index) => {
         // The detection margin already covers that much of the fluctuation.
-        const peakPower = equivalentPower * Math.max(1, peakFactor / DETECTION_MARGINS[index]);
+        const peakPower = headroom * equivalentPower * Math.max(1, peakFactor / DETECTION_MARGINS[index]);
         return distortionGains[index] * Math.max(0, peakPower - maxPowers[index]);
       });
     },

@@ -2,7 +2,12 @@ import { type BandValues, getBandMinima, ZERO_BANDS } from '@/dsp/analysis/bandV
 import type { MeasuredWindow } from '@/dsp/analysis/couplingEstimator';
 import type { OutputLevels } from '@/dsp/analysis/outputHistory';
 
-import { createDistortionModel, type DistortionModel, type EchoPathGains } from './distortionModel';
+import {
+  BASS_START_INDEX,
+  createDistortionModel,
+  type DistortionModel,
+  type EchoPathGains,
+} from './distortionModel';
 import { getFitErrorPowers } from './fitError';
 import { findFirstPlayableBand } from './speakerRange';
 
@@ -13,6 +18,8 @@ export interface SpeakerModel {
   /** Returns an upper bound of the residual that is ours, but not proportional to the output. */
   getUnmodelledPowers(output: OutputLevels): BandValues;
   getFirstPlayableBandIndex(): number;
+  /** Returns the share of the residual bass that may be distortion; 0 if the speaker plays no bass. */
+  getDistortionShare(): number;
 }
 
 export function createSpeakerModel(): SpeakerModel {
@@ -36,5 +43,7 @@ export function createSpeakerModel(): SpeakerModel {
       return distortion.getPowers(output).map((power, bandIndex) => power + fitErrorPowers[bandIndex]);
     },
     getFirstPlayableBandIndex: () => firstPlayableBandIndex,
+    getDistortionShare: () =>
+      distortion !== null && firstPlayableBandIndex <= BASS_START_INDEX ? distortion.getBassShare() : 0,
   };
 }

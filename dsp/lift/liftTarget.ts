@@ -2,6 +2,8 @@ import { type BandValues, BANDWIDTHS_HZ, createBandValues, smoothBands } from '@
 import type { AnalysisFrame } from '@/types/analysisFrame';
 import type { AdaptiveSettings } from '@/types/settings';
 
+import { spreadLift } from './liftSpread';
+
 /** Sound this far below the noise is inaudible. */
 const INAUDIBLE_BELOW_NOISE_DB = 12;
 
@@ -41,7 +43,7 @@ export function extendUpward(liftsDb: BandValues): number[] {
 
 /** Returns the lift that `frame` calls for in each analysed band, smoothed over +-2 bands. */
 export function getTargetLiftDb(
-  { roomBandsDb, noiseBandsDb, baselineDb, isBandLiftable }: AnalysisFrame,
+  { roomBandsDb, noiseBandsDb, baselineDb, isBandLiftable, distortionShare }: AnalysisFrame,
   { adaptiveMode, maxLiftDb }: Pick<AdaptiveSettings, 'adaptiveMode' | 'maxLiftDb'>,
 ): number[] {
   const bandLiftsDb = createBandValues((bandIndex) => {
@@ -54,5 +56,5 @@ export function getTargetLiftDb(
         : getAllSoundExcessDb(roomDb, noiseDb);
     return getBandLiftDb(Math.min(excessDb, getAudibilityLimitDb(roomDb, noiseDb)), maxLiftDb);
   });
-  return smoothBands(extendUpward(bandLiftsDb));
+  return smoothBands(spreadLift(extendUpward(bandLiftsDb), distortionShare));
 }

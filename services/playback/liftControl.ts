@@ -60,7 +60,9 @@ export function connectLiftControl(
   }
 
   function handleTick(): void {
-    if (ticksUntilFlat === 0 || --ticksUntilFlat >= DECAY_TICK_COUNT) return;
+    if (ticksUntilFlat === 0) return;
+    ticksUntilFlat--;
+    if (ticksUntilFlat >= DECAY_TICK_COUNT) return;
     setLift(liftDb.map((bandLiftDb) => (bandLiftDb * ticksUntilFlat) / (ticksUntilFlat + 1)));
   }
 
@@ -69,19 +71,19 @@ export function connectLiftControl(
     holdTarget = null;
   }
 
-  function reset(): void {
+  function resetLift(): void {
     startDecay();
     setLift(ZERO_BANDS);
   }
 
   engine.on('frame', handleFrame);
   engine.on('tick', handleTick);
-  engine.on('stalled', reset);
+  engine.on('stalled', resetLift);
   engine.on('micState', (micState) => {
     if (micState !== 'granted') startDecay();
   });
   session.subscribe(({ state }, previous) => {
-    if (state !== previous.state && SILENT_STATES.includes(state)) reset();
+    if (state !== previous.state && SILENT_STATES.includes(state)) resetLift();
   });
   settings.subscribe(
     ({ settings: { adaptiveOn, adaptiveMode, response, maxLiftDb } }, { settings: previous }) => {

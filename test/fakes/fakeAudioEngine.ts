@@ -17,6 +17,7 @@ export function createAnalysisFrame(overrides: Partial<AnalysisFrame> = {}): Ana
     isBandLiftable: new Array(BAND_COUNT).fill(false),
     estimatorState: 'ready',
     isCancellingEcho: false,
+    distortionShare: 0,
     ...overrides,
   };
 }

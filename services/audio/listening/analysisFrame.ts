@@ -38,5 +38,6 @@ export function createAnalysisFrame(
     isBandLiftable,
     estimatorState: getEstimatorState(levels, isProbing),
     isCancellingEcho: levels?.isCancellingEcho ?? false,
+    distortionShare: levels?.distortionShare ?? 0,
   };
 }

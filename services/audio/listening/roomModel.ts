@@ -17,6 +17,7 @@ export interface RoomLevels {
   firstPlayableBandIndex: number;
   isProbed: boolean;
   isCancellingEcho: boolean;
+  distortionShare: number;
 }
 
 /** Everything learned about one acoustic path. Another path needs a new model. */
@@ -80,6 +81,7 @@ export function createRoomModel(): RoomModel {
         firstPlayableBandIndex: speaker.getFirstPlayableBandIndex(),
         isProbed,
         isCancellingEcho: residual !== null,
+        distortionShare: speaker.getDistortionShare(),
       };
     },
     restart() {

@@ -23,7 +23,7 @@ function update(model, gains, liftRatio = 1, residualRatio = 1) {
 const getMidrangeRatio = (model, liftRatio) =>
   model.getUnmodelledPowers(createOutput(liftRatio))[MIDRANGE] / BAND_POWER;
 
-const EXPECTED_RATIO_AT_6_DB = 0.92 * 4 ** 2 + 0.08 * 4 ** 3 - 4;
+const getDistortionGrowth = (liftRatio) => 0.92 * liftRatio ** 2 + 0.08 * liftRatio ** 3;
 
 describe('distortion', () => {
   it('is nothing extra without lift', () => {
@@ -31,13 +31,19 @@ describe('distortion', () => {
   });
 
   it('grows with the square of the lift and partly its cube, less the linear growth', () => {
-    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 4)).toBeCloseTo(EXPECTED_RATIO_AT_6_DB);
+    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 3)).toBeCloseTo(getDistortionGrowth(3) - 3);
+  });
+
+  it('has a headroom of 20 % for each multiple of the unlifted power beyond three', () => {
+    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 8)).toBeCloseTo(
+      2 * getDistortionGrowth(8) - 8,
+    );
   });
 
   it('is negligible where the residual is as loud as the echo', () => {
     const model = update(createSpeakerModel(), { ...GAINS, totalGains: fillBands(1) });
 
-    expect(getMidrangeRatio(model, 4)).toBeLessThan(0.1);
+    expect(getMidrangeRatio(model, 3)).toBeLessThan(0.1);
   });
 
   it('is bounded lower once a lifted window has grown only linearly', () => {
@@ -49,7 +55,19 @@ describe('distortion', () => {
   it('keeps its bound after a lifted window that has grown with the square', () => {
     const model = update(createSpeakerModel(), GAINS, 16, 2 * 16 ** 2);
 
-    expect(getMidrangeRatio(model, 4)).toBeCloseTo(EXPECTED_RATIO_AT_6_DB);
+    expect(getMidrangeRatio(model, 3)).toBeCloseTo(getDistortionGrowth(3) - 3);
+  });
+});
+
+describe('the distortion share', () => {
+  it('is 1 where the whole residual may be distortion', () => {
+    expect(update(createSpeakerModel(), GAINS).getDistortionShare()).toBe(1);
+  });
+
+  it('is negligible where the residual is as loud as the echo', () => {
+    const model = update(createSpeakerModel(), { ...GAINS, totalGains: fillBands(1) });
+
+    expect(model.getDistortionShare()).toBeLessThan(0.01);
   });
 });
 
