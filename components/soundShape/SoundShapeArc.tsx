@@ -15,7 +15,7 @@ const PEAK_OFFSET = BASE_OFFSET + NOISE_PEAK_HEIGHT * (1 - BASE_OFFSET);
 
 /** The compact Sound Shape, in a square of side `size`. */
 export const SoundShapeArc = memo(function SoundShapeArc({ size }: { size: number }): ReactElement {
-  const layout = useMemo(() => createArcLayout(size), [size]);
+  const barLayout = useMemo(() => createArcLayout(size), [size]);
   const radius = (size / 2) * UNITS_PER_PIXEL;
 
   const renderNoiseGradient = (id: string): ReactElement => (
@@ -27,7 +27,7 @@ export const SoundShapeArc = memo(function SoundShapeArc({ size }: { size: numbe
 
   return (
     <SoundShapeImage style={{ width: size, height: size }}>
-      <SoundShapeLayers layout={layout} renderNoiseGradient={renderNoiseGradient} />
+      <SoundShapeLayers layout={barLayout} renderNoiseGradient={renderNoiseGradient} />
     </SoundShapeImage>
   );
 });

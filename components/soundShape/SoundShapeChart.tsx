@@ -22,7 +22,7 @@ export const SoundShapeChart = memo(function SoundShapeChart({
   overlays,
 }: SoundShapeChartProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const layout = useMemo(() => createLinearLayout(width, height, BAND_COUNT), [width, height]);
+  const barLayout = useMemo(() => createLinearLayout(width, height, BAND_COUNT), [width, height]);
   const baseY = height * UNITS_PER_PIXEL;
   const peakY = baseY * (1 - NOISE_PEAK_HEIGHT);
 
@@ -36,7 +36,7 @@ export const SoundShapeChart = memo(function SoundShapeChart({
 
   return (
     <SoundShapeImage style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <SoundShapeLayers layout={layout} overlays={overlays} renderNoiseGradient={renderNoiseGradient} />
+      <SoundShapeLayers layout={barLayout} overlays={overlays} renderNoiseGradient={renderNoiseGradient} />
     </SoundShapeImage>
   );
 });

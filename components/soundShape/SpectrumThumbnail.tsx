@@ -37,14 +37,14 @@ export const SpectrumThumbnail = memo(function SpectrumThumbnail({
   height,
   barCount,
 }: SpectrumThumbnailProps): ReactElement {
-  const layout = createLinearLayout(width, height, barCount);
+  const barLayout = createLinearLayout(width, height, barCount);
   return (
-    <Svg {...layout.canvas} aria-hidden>
+    <Svg {...barLayout.canvas} aria-hidden>
       <Path
-        d={buildBarPath(layout, getThumbnailHeights(getNoiseHeights(colour, tone), barCount))}
+        d={buildBarPath(barLayout, getThumbnailHeights(getNoiseHeights(colour, tone), barCount))}
         fill="none"
         stroke={noiseTints[colour]}
-        strokeWidth={layout.barWidth}
+        strokeWidth={barLayout.barWidth}
         strokeLinecap="round"
       />
     </Svg>

@@ -35,11 +35,11 @@ export function ArrowStepper({
 }: ArrowStepperProps): ReactElement {
   const { t } = useTranslation();
 
-  function increase(): void {
+  function increaseValue(): void {
     if (canIncrease) onStep(stepMinutes);
   }
 
-  function decrease(): void {
+  function decreaseValue(): void {
     if (canDecrease) onStep(-stepMinutes);
   }
 
@@ -49,10 +49,10 @@ export function ArrowStepper({
         icon="chevron-up"
         accessibilityLabel={t('timer.stepper.increase', { name })}
         isEnabled={canIncrease}
-        onStep={increase}
+        onStep={increaseValue}
       />
       <View
-        {...getAdjustableProps(increase, decrease)}
+        {...getAdjustableProps(increaseValue, decreaseValue)}
         accessibilityLabel={name}
         aria-valuetext={spokenValue}
         style={styles.value}
@@ -64,7 +64,7 @@ export function ArrowStepper({
         icon="chevron-down"
         accessibilityLabel={t('timer.stepper.decrease', { name })}
         isEnabled={canDecrease}
-        onStep={decrease}
+        onStep={decreaseValue}
       />
     </View>
   );

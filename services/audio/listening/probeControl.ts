@@ -53,7 +53,7 @@ export function createProbeControl(
     targetGainDb = nextGainDb;
   }
 
-  function start(): void {
+  function startProbe(): void {
     if (isEnabled && !output.isFadingOut() && schedule.start()) setGainDb(PROBE_GAIN_DB);
   }
 
@@ -73,7 +73,7 @@ export function createProbeControl(
 
   setSettings(settings);
   // A probe that starts with the output is heard as a longer fade-in.
-  start();
+  startProbe();
 
   return {
     isActive: schedule.isActive,
@@ -104,7 +104,7 @@ export function createProbeControl(
       });
       const isCouplingMissing = isCouplingRequired && !isProbed;
       isKnownQuiet = !isCouplingMissing && !hasSteadySound;
-      if (isCouplingMissing || (hasSteadySound && hasMoved)) start();
+      if (isCouplingMissing || (hasSteadySound && hasMoved)) startProbe();
     },
     postpone,
     handlePathChange(isReported) {

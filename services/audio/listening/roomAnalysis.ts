@@ -29,7 +29,7 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
   let settlingBlockCount = SETTLING_BLOCK_COUNT;
   let previousUnliftedPower = Infinity;
 
-  function restart(): void {
+  function restartAnalysis(): void {
     model.restart();
     settlingBlockCount = SETTLING_BLOCK_COUNT;
   }
@@ -37,7 +37,7 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
   function replaceModel(isReported: boolean): void {
     model = createRoomModel();
     probe.handlePathChange(isReported);
-    restart();
+    restartAnalysis();
   }
 
   function sampleOutput(): OutputLevels {
@@ -47,7 +47,7 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
       probeGainDb: probe.advanceGainDb(),
     });
     const unliftedPower = sumRange(levels.unliftedPowers);
-    if (unliftedPower > MAX_SETTLED_RISE_RATIO * previousUnliftedPower) restart();
+    if (unliftedPower > MAX_SETTLED_RISE_RATIO * previousUnliftedPower) restartAnalysis();
     previousUnliftedPower = unliftedPower;
     return levels;
   }
@@ -65,7 +65,7 @@ export function createRoomAnalysis(output: OutputMonitor, probe: ProbeControl): 
     },
     handleSoundChange() {
       probe.postpone();
-      restart();
+      restartAnalysis();
     },
     handlePathChange: () => replaceModel(true),
   };

@@ -14,7 +14,7 @@ const GAINS = { totalGains: fillBands(1000), residualGains: fillBands(1) };
 
 const createOutput = (liftRatio) => createOutputLevels(fillBands(liftRatio * BAND_POWER), UNLIFTED_POWERS);
 
-function update(model, gains, liftRatio = 1, residualRatio = 1) {
+function updateModel(model, gains, liftRatio = 1, residualRatio = 1) {
   const powers = fillBands(residualRatio * BAND_POWER);
   model.update(gains, { powers, output: createOutput(liftRatio), unmodelledPowers: ZERO_BANDS });
   return model;
@@ -27,33 +27,35 @@ const getDistortionGrowth = (liftRatio) => 0.92 * liftRatio ** 2 + 0.08 * liftRa
 
 describe('distortion', () => {
   it('is nothing extra without lift', () => {
-    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 1)).toBeCloseTo(0);
+    expect(getMidrangeRatio(updateModel(createSpeakerModel(), GAINS), 1)).toBeCloseTo(0);
   });
 
   it('grows with the square of the lift and partly its cube, less the linear growth', () => {
-    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 3)).toBeCloseTo(getDistortionGrowth(3) - 3);
+    expect(getMidrangeRatio(updateModel(createSpeakerModel(), GAINS), 3)).toBeCloseTo(
+      getDistortionGrowth(3) - 3,
+    );
   });
 
   it('has a headroom of 20 % for each multiple of the unlifted power beyond three', () => {
-    expect(getMidrangeRatio(update(createSpeakerModel(), GAINS), 8)).toBeCloseTo(
+    expect(getMidrangeRatio(updateModel(createSpeakerModel(), GAINS), 8)).toBeCloseTo(
       2 * getDistortionGrowth(8) - 8,
     );
   });
 
   it('is negligible where the residual is as loud as the echo', () => {
-    const model = update(createSpeakerModel(), { ...GAINS, totalGains: fillBands(1) });
+    const model = updateModel(createSpeakerModel(), { ...GAINS, totalGains: fillBands(1) });
 
     expect(getMidrangeRatio(model, 3)).toBeLessThan(0.1);
   });
 
   it('is bounded lower once a lifted window has grown only linearly', () => {
-    const model = update(createSpeakerModel(), GAINS, 16, 16);
+    const model = updateModel(createSpeakerModel(), GAINS, 16, 16);
 
     expect(getMidrangeRatio(model, 4)).toBeLessThan(1);
   });
 
   it('keeps its bound after a lifted window that has grown with the square', () => {
-    const model = update(createSpeakerModel(), GAINS, 16, 2 * 16 ** 2);
+    const model = updateModel(createSpeakerModel(), GAINS, 16, 2 * 16 ** 2);
 
     expect(getMidrangeRatio(model, 3)).toBeCloseTo(getDistortionGrowth(3) - 3);
   });
@@ -61,11 +63,11 @@ describe('distortion', () => {
 
 describe('the distortion share', () => {
   it('is 1 where the whole residual may be distortion', () => {
-    expect(update(createSpeakerModel(), GAINS).getDistortionShare()).toBe(1);
+    expect(updateModel(createSpeakerModel(), GAINS).getDistortionShare()).toBe(1);
   });
 
   it('is negligible where the residual is as loud as the echo', () => {
-    const model = update(createSpeakerModel(), { ...GAINS, totalGains: fillBands(1) });
+    const model = updateModel(createSpeakerModel(), { ...GAINS, totalGains: fillBands(1) });
 
     expect(model.getDistortionShare()).toBeLessThan(0.01);
   });
@@ -79,13 +81,13 @@ describe('the playable range', () => {
   });
 
   it('starts at 80 Hz on a full-range speaker', () => {
-    expect(update(createSpeakerModel(), GAINS).getFirstPlayableBandIndex()).toBe(getBandIndex(80));
+    expect(updateModel(createSpeakerModel(), GAINS).getFirstPlayableBandIndex()).toBe(getBandIndex(80));
   });
 
   it('starts where a small speaker does, also after a hum fills its bass', () => {
-    const model = update(createSpeakerModel(), { ...GAINS, totalGains: smallSpeakerGains });
+    const model = updateModel(createSpeakerModel(), { ...GAINS, totalGains: smallSpeakerGains });
 
-    expect(update(model, GAINS).getFirstPlayableBandIndex()).toBe(getBandIndex(300));
+    expect(updateModel(model, GAINS).getFirstPlayableBandIndex()).toBe(getBandIndex(300));
   });
 });
 

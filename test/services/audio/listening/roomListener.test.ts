@@ -24,7 +24,7 @@ function createListener(settings = {}) {
   const onFrame = (frame) => frames.push(frame);
   const listener = createRoomListener({ output, settings: { ...DEFAULT_SETTINGS, ...settings }, onFrame });
 
-  function listen(durationSeconds, chunkLength = 12_000) {
+  function feedMicrophone(durationSeconds, chunkLength = 12_000) {
     for (const endCount = sampleCount + 48_000 * durationSeconds; sampleCount < endCount;) {
       const startIndex = sampleCount - ECHO_DELAY_SAMPLE_COUNT;
       sampleCount += chunkLength;
@@ -35,15 +35,15 @@ function createListener(settings = {}) {
     return frames.at(-1)!;
   }
 
-  return { listener, output, frames, liftDb, listen };
+  return { listener, output, frames, liftDb, feedMicrophone };
 }
 
 it.each([480, 4096, 12_000, 16_000])(
   'emits 4 frames a second and locks, with chunks of %d',
   (chunkLength) => {
-    const { frames, listen } = createListener();
+    const { frames, feedMicrophone } = createListener();
 
-    expect(listen(4, chunkLength)).toMatchObject({ estimatorState: 'ready', isCancellingEcho: true });
+    expect(feedMicrophone(4, chunkLength)).toMatchObject({ estimatorState: 'ready', isCancellingEcho: true });
     expect(frames).toHaveLength(16);
   },
 );
@@ -57,7 +57,7 @@ it('emits nothing before the output starts', () => {
 });
 
 it('gives each frame 96 finite values in each array, with no room sound while it is settling', () => {
-  const frame = createListener().listen(1);
+  const frame = createListener().feedMicrophone(1);
 
   for (const values of [frame.roomBandsDb, frame.noiseBandsDb, frame.gainDb, frame.baselineDb]) {
     expect(values.filter(Number.isFinite)).toHaveLength(96);
@@ -66,22 +66,25 @@ it('gives each frame 96 finite values in each array, with no room sound while it
 });
 
 it('copies the lift into the frame', () => {
-  const { liftDb, listen } = createListener();
+  const { liftDb, feedMicrophone } = createListener();
   liftDb.fill(3);
 
-  const frame = listen(1);
+  const frame = feedMicrophone(1);
   liftDb.fill(0);
 
   expect(frame.gainDb[40]).toBe(3);
 });
 
 it.each(['handleSoundChange', 'handlePathChange'] as const)('settles for 2 s after %s', (method) => {
-  const { listener, listen } = createListener();
-  listen(4);
+  const { listener, feedMicrophone } = createListener();
+  feedMicrophone(4);
 
   listener[method]();
 
-  expect([listen(1.75).estimatorState, listen(0.25).estimatorState]).toEqual(['settling', 'ready']);
+  expect([feedMicrophone(1.75).estimatorState, feedMicrophone(0.25).estimatorState]).toEqual([
+    'settling',
+    'ready',
+  ]);
 });
 
 describe('dispose', () => {
@@ -94,10 +97,10 @@ describe('dispose', () => {
   });
 
   it('ends the frames', () => {
-    const { listener, frames, listen } = createListener();
+    const { listener, frames, feedMicrophone } = createListener();
 
     listener.dispose();
-    listen(1);
+    feedMicrophone(1);
 
     expect(frames).toEqual([]);
   });
@@ -109,8 +112,8 @@ describe('dispose', () => {
       arrays.push(new OriginalArray(...argumentList));
       return arrays.at(-1)!;
     });
-    const { listener, listen } = createListener();
-    listen(2);
+    const { listener, feedMicrophone } = createListener();
+    feedMicrophone(2);
     constructorSpy.mockRestore();
     const countUsedBuffers = () =>
       arrays.filter((array) => array.length > BAND_COUNT && array.some(Boolean)).length;
