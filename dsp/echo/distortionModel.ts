@@ -16,11 +16,10 @@ const REFERENCE_OUTPUT_POWER = convertDbToPower(-31);
 const THIRD_ORDER_SHARE = 0.08;
 
 /**
- * Once lift has tripled the output power, the distortion comes in bursts and compresses the echo. The bound then
- * grows by this share for each further multiple of the unlifted power, so that a burst cannot renew the lift.
+ * Under lift, the distortion comes in bursts and compresses the echo. The bound grows by this share for each
+ * multiple of the unlifted power that the lift adds, so that a burst cannot renew the lift.
  */
-const HEADROOM_START_LIFT_RATIO = 3;
-const HEADROOM_PER_LIFT_RATIO = 0.2;
+const HEADROOM_PER_LIFT_RATIO = 0.12;
 
 /** A window cannot show that the distortion is below this share of the linear residual. */
 const MIN_MEASURABLE_SHARE = 0.2;
@@ -105,7 +104,7 @@ export function createDistortionModel(): DistortionModel {
     getPowers({ unliftedPowers, maxPowers }) {
       const peakFactor = unlifted?.peakFactor ?? 1;
       const liftRatio = sumRange(maxPowers) / sumRange(unliftedPowers);
-      const headroom = 1 + HEADROOM_PER_LIFT_RATIO * Math.max(0, liftRatio - HEADROOM_START_LIFT_RATIO);
+      const headroom = 1 + HEADROOM_PER_LIFT_RATIO * Math.max(0, liftRatio - 1);
       return getEquivalentPowers(maxPowers, unliftedPowers).map((equivalentPower, index) => {
         // The detection margin already covers that much of the fluctuation.
         const peakPower = headroom * equivalentPower * Math.max(1, peakFactor / DETECTION_MARGINS[index]);
