@@ -11,6 +11,12 @@ const MICROPHONE_USAGE_TEXT =
 /** Both stores need a higher number for each upload. */
 const BUILD_NUMBER = 1;
 
+export const SPLASH_OPTIONS = {
+  image: './assets/splash-icon.png',
+  imageWidth: 190,
+  backgroundColor: BACKGROUND_COLOUR,
+};
+
 const config: ExpoConfig = {
   name: 'Evenhush',
   slug: 'evenhush',
@@ -51,10 +57,7 @@ const config: ExpoConfig = {
   plugins: [
     // The sitemap is a debugging screen that a deep link could open.
     ['expo-router', { sitemap: false }],
-    [
-      'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 190, backgroundColor: BACKGROUND_COLOUR },
-    ],
+    ['expo-splash-screen', SPLASH_OPTIONS],
     ['expo-status-bar', { style: 'light' }],
     // With background playback, expo-audio would declare a second foreground service.
     ['expo-audio', { microphonePermission: MICROPHONE_USAGE_TEXT, enableBackgroundPlayback: false }],

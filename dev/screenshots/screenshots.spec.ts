@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { test } from '@playwright/test';
 
+import { SPLASH_OPTIONS } from '../../app.config';
 import { createPreviewDriver } from '../preview/automation/previewDriver';
 import { PHONE_MODELS, PHONE_SIZES } from '../preview/phone/phoneModels';
 import { ABOUT_STATES, PRESET_STATES } from './libraryStates';
@@ -9,7 +11,8 @@ import { OTHER_STATES } from './otherStates';
 import { PLAYER_STATES } from './playerStates';
 import { ADAPTIVE_STATES, SOUND_SHAPE_STATES, SOUND_STATES, TIMER_STATES } from './settingStates';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const LAUNCH_TIME = Date.parse('2027-01-12T23:18:00Z');
 
 /** Longer than the app's longest transition. Reanimated's animations are not visible to Playwright. */
@@ -27,7 +30,21 @@ const SCREEN_STATES = {
 };
 
 for (const phoneSize of PHONE_SIZES) {
-  const sizeName = `${PHONE_MODELS[phoneSize].width}x${PHONE_MODELS[phoneSize].height}`;
+  const { width, height } = PHONE_MODELS[phoneSize];
+  const sizeName = `${width}x${height}`;
+
+  // The system draws the splash screen, so this composes it from the same options.
+  test(`${sizeName}/other-splash`, async ({ page }) => {
+    const { image, imageWidth, backgroundColor } = SPLASH_OPTIONS;
+    const imageData = readFileSync(path.join(PROJECT_DIRECTORY, image), 'base64');
+    await page.setViewportSize({ width, height });
+    await page.setContent(
+      `<body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${backgroundColor}">
+        <img width="${imageWidth}" src="data:image/png;base64,${imageData}">
+      </body>`,
+    );
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, sizeName, 'other-splash.png') });
+  });
 
   for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
     test(`${sizeName}/${stateName}`, async ({ page }) => {
