@@ -1,4 +1,5 @@
 import { ANALYSED_BAND_COUNT, BAND_EDGES_HZ } from '@/dsp/bands';
+import { sumRange } from '@/dsp/sum';
 
 import { BIN_WIDTH_HZ } from './analysisFormat';
 
@@ -18,13 +19,6 @@ export const ZERO_BANDS: BandValues = createBandValues(() => 0);
 export const BANDWIDTHS_HZ: BandValues = createBandValues(
   (bandIndex) => BAND_EDGES_HZ[bandIndex + 1] - BAND_EDGES_HZ[bandIndex],
 );
-
-/** Returns the sum of `values` from `startIndex` up to, but excluding, `endIndex`. */
-export function sumRange(values: ArrayLike<number>, startIndex = 0, endIndex = values.length): number {
-  let sum = 0;
-  for (let index = startIndex; index < endIndex; index++) sum += values[index];
-  return sum;
-}
 
 /** Returns the mean over +-2 bands, or over as many as exist at either end. */
 export function smoothBands(values: BandValues): number[] {

@@ -1,5 +1,7 @@
+import { sumRange } from '@/dsp/sum';
+
 import { getBlockCount } from './analysisFormat';
-import { type BandValues, createBandValues, pushBounded, sumRange } from './bandValues';
+import { type BandValues, createBandValues, pushBounded } from './bandValues';
 import { STEADY_MARGINS } from './detectionMargins';
 import { MICROPHONE_FLOOR_POWERS } from './noiseLevel';
 import type { OutputLevels } from './outputHistory';

@@ -1,4 +1,6 @@
-import { type BandValues, sumRange, ZERO_BANDS } from './bandValues';
+import { sumRange } from '@/dsp/sum';
+
+import { type BandValues, ZERO_BANDS } from './bandValues';
 import { subtractEcho } from './couplingEstimator';
 import { DETECTION_MARGINS } from './detectionMargins';
 

@@ -1,6 +1,7 @@
 import { getBlockCount } from '@/dsp/analysis/analysisFormat';
-import { type BandValues, sumRange } from '@/dsp/analysis/bandValues';
+import { type BandValues } from '@/dsp/analysis/bandValues';
 import { getBandPosition } from '@/dsp/bands';
+import { sumRange } from '@/dsp/sum';
 
 const CHECK_INTERVAL_BLOCK_COUNT = getBlockCount(1);
 

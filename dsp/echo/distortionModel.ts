@@ -1,9 +1,10 @@
-import { type BandValues, createBandValues, sumRange, ZERO_BANDS } from '@/dsp/analysis/bandValues';
+import { type BandValues, createBandValues, ZERO_BANDS } from '@/dsp/analysis/bandValues';
 import type { MeasuredWindow } from '@/dsp/analysis/couplingEstimator';
 import { DETECTION_MARGINS } from '@/dsp/analysis/detectionMargins';
 import type { OutputLevels } from '@/dsp/analysis/outputHistory';
 import { getBandPosition } from '@/dsp/bands';
 import { convertDbToPower } from '@/dsp/decibels';
+import { sumRange } from '@/dsp/sum';
 import { clamp } from '@/utils/clamp';
 
 import { createDistortionSpectrum, getDistortionPeakFactor } from './distortionSpectrum';

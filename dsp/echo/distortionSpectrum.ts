@@ -1,5 +1,6 @@
-import { type BandValues, BANDWIDTHS_HZ, createBandValues, sumRange } from '@/dsp/analysis/bandValues';
+import { type BandValues, BANDWIDTHS_HZ, createBandValues } from '@/dsp/analysis/bandValues';
 import { ANALYSED_BAND_COUNT, BAND_CENTERS_HZ, BAND_EDGES_HZ, getBandPosition } from '@/dsp/bands';
+import { sumRange } from '@/dsp/sum';
 
 /** The powers are smoothed over five bands, so every fourth band stands for its neighbours. */
 const BAND_STRIDE = 4;

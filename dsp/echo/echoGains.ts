@@ -1,6 +1,7 @@
-import { type BandValues, sumRange, ZERO_BANDS } from '@/dsp/analysis/bandValues';
+import { type BandValues, ZERO_BANDS } from '@/dsp/analysis/bandValues';
 import type { OutputRange } from '@/dsp/analysis/outputHistory';
 import { BAND_EDGES_HZ } from '@/dsp/bands';
+import { sumRange } from '@/dsp/sum';
 import { BLOCK_SECONDS } from '@/types/audioFormat';
 
 /** Five regions of about an octave, from 310 Hz to 7.1 kHz. */

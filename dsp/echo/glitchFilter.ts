@@ -1,5 +1,6 @@
-import { type BandValues, sumRange } from '@/dsp/analysis/bandValues';
+import { type BandValues } from '@/dsp/analysis/bandValues';
 import { getBandPosition } from '@/dsp/bands';
+import { sumRange } from '@/dsp/sum';
 
 const TREBLE_START_INDEX = Math.round(getBandPosition(2500));
 const MAX_RISE_RATIO = 1.4;

@@ -2,6 +2,7 @@ import { type BandValues, BANDWIDTHS_HZ, createBandValues, smoothBands } from '@
 import type { AnalysisFrame } from '@/types/analysisFrame';
 import type { AdaptiveSettings } from '@/types/settings';
 
+import { limitFall } from './fallLimit';
 import { spreadLift } from './liftSpread';
 
 /** Sound this far below the noise is inaudible. */
@@ -34,11 +35,7 @@ export function getBandLiftDb(excessDb: number, maxLiftDb: number): number {
  * bass, where it often finds only the peak of a sound whose harmonics are audible too.
  */
 export function extendUpward(liftsDb: BandValues): number[] {
-  let limitDb = 0;
-  return liftsDb.map((liftDb, bandIndex) => {
-    limitDb = Math.max(liftDb, limitDb - MAX_FALL_DB_PER_HZ * BANDWIDTHS_HZ[bandIndex]);
-    return limitDb;
-  });
+  return limitFall(liftsDb, (bandIndex) => MAX_FALL_DB_PER_HZ * BANDWIDTHS_HZ[bandIndex]);
 }
 
 /** Returns the lift that `frame` calls for in each analysed band, smoothed over +-2 bands. */

@@ -1,4 +1,5 @@
-import { type BandValues, getBandMaxima, sumRange } from '@/dsp/analysis/bandValues';
+import { type BandValues, getBandMaxima } from '@/dsp/analysis/bandValues';
+import { sumRange } from '@/dsp/sum';
 import type { ResponseSpeed } from '@/types/settings';
 
 /** The target summed over the bands, below which a sound is not a burst: 1 dB in three bands. */

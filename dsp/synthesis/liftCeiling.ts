@@ -1,8 +1,9 @@
 import { BAND_COUNT } from '@/dsp/bands';
 import { convertDbToPower, convertPowerToDb } from '@/dsp/decibels';
+import { sumRange } from '@/dsp/sum';
 
 import { FIRST_BAND_INDEX, selectBands } from './levelGrid';
-import { getMaximum, getSum } from './vectors';
+import { getMaximum } from './vectors';
 
 // The ceiling is -12 dBFS RMS. The margin covers the error of the lift filters' linear model.
 const CEILING_DB = -12.3;
@@ -11,8 +12,8 @@ const ITERATION_COUNT = 4;
 /** Returns 96 band powers in which the outermost bands also hold the power beyond them. */
 export function foldIntoBands(gridPowers: Float64Array): Float64Array {
   const bandPowers = selectBands(gridPowers);
-  bandPowers[0] += getSum(gridPowers.subarray(0, FIRST_BAND_INDEX));
-  bandPowers[BAND_COUNT - 1] += getSum(gridPowers.subarray(FIRST_BAND_INDEX + BAND_COUNT));
+  bandPowers[0] += sumRange(gridPowers.subarray(0, FIRST_BAND_INDEX));
+  bandPowers[BAND_COUNT - 1] += sumRange(gridPowers.subarray(FIRST_BAND_INDEX + BAND_COUNT));
   return bandPowers;
 }
 
@@ -26,7 +27,7 @@ function getLiftedLevelDb(bandPowers: Float64Array, liftDb: Float64Array, scale:
 
 /** Returns the factor, from 0 to 1, by which `liftDb` must be multiplied to keep the output under the ceiling. */
 export function getLiftScale(bandPowers: Float64Array, liftDb: Float64Array): number {
-  if (convertPowerToDb(getSum(bandPowers)) + getMaximum(liftDb) <= CEILING_DB) return 1;
+  if (convertPowerToDb(sumRange(bandPowers)) + getMaximum(liftDb) <= CEILING_DB) return 1;
   const fullLevelDb = getLiftedLevelDb(bandPowers, liftDb, 1);
   if (fullLevelDb <= CEILING_DB) return 1;
 

@@ -39,12 +39,3 @@ export function getMaximum(vector: Float64Array): number {
   }
   return maximum;
 }
-
-export function getSum(vector: Float64Array): number {
-  const length = vector.length;
-  let sum = 0;
-  for (let index = 0; index < length; index++) {
-    sum += vector[index];
-  }
-  return sum;
-}

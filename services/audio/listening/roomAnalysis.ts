@@ -1,8 +1,8 @@
 import { getBlockCount } from '@/dsp/analysis/analysisFormat';
-import { sumRange } from '@/dsp/analysis/bandValues';
 import { createOutputHistory, type OutputLevels } from '@/dsp/analysis/outputHistory';
 import { convertDbToPower } from '@/dsp/decibels';
 import type { BlockPowers } from '@/dsp/echo/echoCanceller';
+import { sumRange } from '@/dsp/sum';
 import type { AnalysisFrame } from '@/types/analysisFrame';
 import type { OutputMonitor } from '@/types/noiseOutput';
 

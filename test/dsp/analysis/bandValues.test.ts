@@ -6,8 +6,8 @@ import {
   getBandMinima,
   groupBinsIntoBands,
   smoothBands,
-  sumRange,
 } from '@/dsp/analysis/bandValues';
+import { sumRange } from '@/dsp/sum';
 import { getBandIndex } from '@/test/support/signals';
 
 describe('smoothBands', () => {

@@ -1,6 +1,6 @@
 import { ANALYSED_BIN_COUNT } from '@/dsp/analysis/analysisFormat';
-import { sumRange } from '@/dsp/analysis/bandValues';
 import { computeBinPowers } from '@/dsp/analysis/blockSpectrum';
+import { sumRange } from '@/dsp/sum';
 import { createSine, getBlockSpectrum } from '@/test/support/signals';
 
 function getBinPowers(samples: Float64Array) {

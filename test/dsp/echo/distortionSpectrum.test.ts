@@ -1,5 +1,6 @@
-import { createBandValues, smoothBands, sumRange } from '@/dsp/analysis/bandValues';
+import { createBandValues, smoothBands } from '@/dsp/analysis/bandValues';
 import { createDistortionSpectrum, getDistortionPeakFactor } from '@/dsp/echo/distortionSpectrum';
+import { sumRange } from '@/dsp/sum';
 import { fillBands, getBandIndex } from '@/test/support/signals';
 
 const getSpectrum = createDistortionSpectrum();

@@ -1,8 +1,8 @@
 import { ANALYSED_BIN_COUNT } from '@/dsp/analysis/analysisFormat';
-import { sumRange } from '@/dsp/analysis/bandValues';
 import { computeBinPowers } from '@/dsp/analysis/blockSpectrum';
 import { convertPowerToDb } from '@/dsp/decibels';
 import { removeEcho, SECOND_TAP_DELAY } from '@/dsp/echo/echoFit';
+import { sumRange } from '@/dsp/sum';
 import { createNoise, getBlockSpectrum } from '@/test/support/signals';
 
 const START_INDEX = 1500;
